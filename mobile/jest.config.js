@@ -1,0 +1,15 @@
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  setupFilesAfterEnv: ['<rootDir>/jest/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' },
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    project('ios'),
+    // Pure rules are the same on both phones, so they run once.
+    { ...project('android'), testPathIgnorePatterns: ['/src/(domain|design|i18n)/'] },
+  ],
+};

@@ -1,0 +1,178 @@
+import type { CoatColour } from '@kapitaso/contract/vocabulary';
+import type { TextStyle } from 'react-native';
+
+/** Colours that mean the same on any ground: the mark, map pins, and whatever lies over a photo. */
+export const brand = {
+  teal: '#0B5369',
+  green: '#00785B',
+  mango: '#FFB627',
+  missing: '#C62828',
+  ink: '#0F2933',
+  white: '#FFFFFF',
+  black: '#000000',
+  plum: '#4A2C52',
+  dusk: '#2A1830',
+  cream: '#FBF5EA',
+  candle: '#F2B84B',
+  flame: '#FFF1C2',
+  scrim: 'rgba(8, 24, 30, 0.6)',
+  photoShade: 'rgba(8, 24, 30, 0.85)',
+  clear: 'rgba(8, 24, 30, 0)',
+} as const;
+
+const day = {
+  page: '#F6FAFA',
+  card: '#FFFFFF',
+  well: '#EDF4F5',
+  border: '#DCE6E9',
+  outline: '#7F959F',
+  text: '#0F2933',
+  // One step darker than #5C7480, which falls short of 4.5:1 on tinted grounds.
+  muted: '#566D79',
+  primary: '#0B5369',
+  primarySoft: '#E3EFF2',
+  /** Text on `primary`, `good` and `missing`. */
+  onFill: '#FFFFFF',
+  good: '#00785B',
+  goodSoft: '#E3F4EE',
+  accent: '#FFB627',
+  accentSoft: '#FFF4DA',
+  accentText: '#7A5000',
+  onAccent: '#0F2933',
+  missing: '#C62828',
+  missingSoft: '#FFEDED',
+};
+
+export type Palette = typeof day;
+export type ColourName = keyof Palette;
+
+const night: Palette = {
+  page: '#0B1A20',
+  card: '#13272F',
+  well: '#1A323B',
+  border: '#27424C',
+  outline: '#6A8591',
+  text: '#E9F2F4',
+  muted: '#9FB5BE',
+  primary: '#7CCBE0',
+  primarySoft: '#173A46',
+  onFill: '#08181E',
+  good: '#62D2AE',
+  goodSoft: '#12372E',
+  accent: '#FFB627',
+  accentSoft: '#3A2E12',
+  accentText: '#FFCE6E',
+  onAccent: '#0F2933',
+  missing: '#FF9490',
+  missingSoft: '#3F1D1F',
+};
+
+export const palettes = {
+  everyday: { light: day, dark: night },
+  alaala: {
+    light: {
+      ...day,
+      page: brand.cream,
+      card: '#FFFDF8',
+      well: '#F5ECDC',
+      border: '#EADFCB',
+      outline: '#96849A',
+      text: '#33203A',
+      muted: '#6E5C72',
+      primary: brand.plum,
+      primarySoft: '#F0E6EF',
+      accent: brand.candle,
+      accentSoft: '#FCEFD0',
+      onAccent: brand.dusk,
+    },
+    dark: {
+      ...night,
+      page: '#1B1120',
+      card: '#281A2E',
+      well: '#33223A',
+      border: '#44304B',
+      outline: '#8D7894',
+      text: '#F7EEDF',
+      muted: '#C0AEC2',
+      primary: '#DDBCE4',
+      primarySoft: '#3B2743',
+      onFill: brand.dusk,
+      accent: brand.candle,
+      onAccent: brand.dusk,
+    },
+  },
+} satisfies Record<string, Record<'light' | 'dark', Palette>>;
+
+export type Mood = keyof typeof palettes;
+
+/** A meaning, as the colour of its text and of the tint behind it. */
+export const tones = {
+  neutral: { ink: 'muted', tint: 'well' },
+  primary: { ink: 'primary', tint: 'primarySoft' },
+  good: { ink: 'good', tint: 'goodSoft' },
+  accent: { ink: 'accentText', tint: 'accentSoft' },
+  missing: { ink: 'missing', tint: 'missingSoft' },
+} as const satisfies Record<string, { ink: ColourName; tint: ColourName }>;
+
+export type Tone = keyof typeof tones;
+
+/** Each coat's ground colour, and its marking where it has one. */
+export const coatSwatches: Record<CoatColour, readonly [ground: string, marking?: string]> = {
+  black: ['#26221F'],
+  brown: ['#7A4A28'],
+  tan: ['#CF9552'],
+  cream: ['#F0DDB6'],
+  white: ['#FFFFFF'],
+  grey: ['#94999C'],
+  brindle: ['#A06E3C', '#3A2817'],
+  spotted: ['#FFFFFF', '#26221F'],
+};
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 40 } as const;
+
+export const corner = { tile: 12, button: 14, card: 16, sheet: 24, pill: 999 } as const;
+
+export const size = {
+  touch: 44,
+  button: 50,
+  circle: 40,
+  thumbnail: 72,
+  photoTile: 80,
+  icon: 22,
+  smallIcon: 16,
+  /** The phone-width column in a wide browser window. */
+  column: 460,
+  /** Room at the foot of a tab's list for the floating Tag button. */
+  floatingClearance: 88,
+} as const;
+
+export const fonts = {
+  display: 'Montserrat-Bold',
+  regular: 'Inter-Regular',
+  bold: 'Inter-Bold',
+} as const;
+
+export const textStyles = {
+  title: { fontFamily: fonts.display, fontSize: 26, lineHeight: 32 },
+  heading: { fontFamily: fonts.display, fontSize: 20, lineHeight: 26 },
+  subheading: { fontFamily: fonts.display, fontSize: 16, lineHeight: 22 },
+  button: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 20 },
+  prose: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },
+  body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+  strong: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  badge: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+  overline: {
+    fontFamily: fonts.bold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
+} as const satisfies Record<string, TextStyle>;
+
+export const shadow = {
+  card: '0 2px 6px rgba(0, 0, 0, 0.08)',
+  floating: '0 4px 14px rgba(8, 24, 30, 0.24)',
+} as const;
