@@ -1,0 +1,8 @@
+import { fileURLToPath } from 'node:url';
+import { buildBrand } from './assets/brand';
+import { buildFonts } from './assets/fonts';
+
+const folder = (name: string): string =>
+  fileURLToPath(new URL(`../mobile/assets/${name}`, import.meta.url));
+
+await Promise.all([buildFonts(folder('fonts')), buildBrand(folder('brand'))]);
