@@ -1,0 +1,66 @@
+import type { Strings } from '@/i18n/pairs';
+
+export const common = {
+  appName: ['Kapitaso', 'Kapitaso'],
+  tagline: ['Every dog has a neighbour.', 'Bawat aso, may kapitbahay.'],
+  back: ['Back', 'Bumalik'],
+  close: ['Close', 'Isara'],
+  cancel: ['Cancel', 'Huwag na'],
+  save: ['Save', 'I-save'],
+  edit: ['Edit', 'I-edit'],
+  delete: ['Delete', 'Burahin'],
+  change: ['Change', 'Palitan'],
+  undo: ['Undo', 'Bawiin'],
+  retry: ['Try again', 'Subukan ulit'],
+  refresh: ['Refresh', 'I-refresh'],
+  share: ['Share', 'I-share'],
+  more: ['More options', 'Iba pang opsyon'],
+  clear: ['Clear', 'Alisin'],
+  loading: ['Loading', 'Naglo-load'],
+  pending: ['Pending', 'Pending'],
+  linkCopied: ['Link copied', 'Nakopya ang link'],
+  communityMember: ['a community member', 'isang kapitbahay'],
+  you: ['you', 'ikaw'],
+  language: ['Language', 'Wika'],
+  languages: { en: ['English', 'English'], fil: ['Filipino', 'Filipino'] },
+  tabs: {
+    index: ['Feed', 'Feed'],
+    map: ['Map', 'Mapa'],
+    pets: ['My Aspins', 'Mga Aspin Ko'],
+    alaala: ['Alaala', 'Alaala'],
+  },
+  metresAway: ['{{metres}} m away', '{{metres}} m ang layo'],
+  kilometresAway: ['{{kilometres}} km away', '{{kilometres}} km ang layo'],
+  offlineStrip: [
+    'You’re offline. Showing what was saved.',
+    'Offline ka. Ang naka-save muna ang makikita.',
+  ],
+  offlineTitle: ['No connection', 'Walang koneksyon'],
+  offlineBody: [
+    'This will load by itself once you’re back online.',
+    'Kusa itong maglo-load pagbalik ng signal.',
+  ],
+  failedTitle: ['This didn’t load', 'Hindi ito nag-load'],
+  moreFailed: ['Couldn’t load more. Try again', 'Hindi nag-load ang iba. Subukan ulit'],
+  crashTitle: ['Something went wrong', 'Nagkaproblema'],
+  crashBody: [
+    'Your tags, drafts and pets are safe on this device.',
+    'Ligtas sa device na ito ang mga tag, draft at alaga mo.',
+  ],
+  lostTitle: ['This trail has gone cold', 'Naligaw yata tayo'],
+  lostBody: [
+    'The link may be mistyped, or what it led to is gone.',
+    'Baka mali ang link, o wala na ang laman nito.',
+  ],
+  toFeed: ['Go to the feed', 'Pumunta sa feed'],
+  storage: {
+    unreadable: [
+      'Some saved data couldn’t be opened. It is kept untouched: update the app.',
+      'May naka-save na hindi mabuksan. Hindi ito ginalaw: i-update ang app.',
+    ],
+    unwritable: [
+      'This device’s storage is full. Free some space before closing the app.',
+      'Puno na ang storage. Magbakante muna bago isara ang app.',
+    ],
+  },
+} as const satisfies Strings;

@@ -1,0 +1,13 @@
+export { activity } from './activity';
+export { common } from './common';
+export { dog } from './dog';
+export { errors } from './errors';
+export { feed } from './feed';
+export { form } from './form';
+export { outbox } from './outbox';
+export { photos } from './photos';
+export { place } from './place';
+export { profile } from './profile';
+export { start } from './start';
+export { tagging } from './tagging';
+export { time } from './time';
