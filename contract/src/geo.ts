@@ -35,6 +35,21 @@ export function bboxHolds([west, south, east, north]: Bbox, { lat, lng }: Point)
   return lng >= west && lng <= east && lat >= south && lat <= north;
 }
 
+/** Whether a ring of [lng, lat] corners holds the point, by the even-odd rule. */
+export function ringHolds(ring: readonly (readonly number[])[], { lat, lng }: Point): boolean {
+  let inside = false;
+  let [fromLng = 0, fromLat = 0] = ring[ring.length - 1] ?? [];
+  for (const [toLng = 0, toLat = 0] of ring) {
+    const crosses = fromLat > lat !== toLat > lat;
+    if (crosses && lng < fromLng + ((lat - fromLat) / (toLat - fromLat)) * (toLng - fromLng)) {
+      inside = !inside;
+    }
+    fromLng = toLng;
+    fromLat = toLat;
+  }
+  return inside;
+}
+
 /** Snaps a viewport outwards to a coarse grid, so that its centre gives no GPS fix away. */
 export function widenBbox([west, south, east, north]: Bbox): Bbox {
   const span = Math.max(east - west, north - south);
