@@ -1,8 +1,4 @@
-const TEAL = '#0B5369';
-const MANGO = '#FFB627';
-const TOASTED = '#D9820F';
-const CREAM = '#FFF6E3';
-const INK = '#0F2933';
+import { CREAM, INK, MANGO, TEAL, TOASTED } from './palette';
 
 // An aspin on a 64-unit square, one ear up and one folded. Its muzzle is a little gabled house.
 const HEAD =

@@ -1,0 +1,42 @@
+import sharp from 'sharp';
+
+import { place, sheet } from '../../scripts/assets/pen';
+import { glow } from './brush';
+import { chanceFrom } from './chance';
+import { drawDog } from './dog';
+import type { Expression, Look } from './looks';
+import { type Pose, POSES } from './poses';
+import * as gardens from './scenes/gardens';
+import * as shops from './scenes/shops';
+import * as streets from './scenes/streets';
+
+const SIDE = 900;
+const SCENES = { ...gardens, ...shops, ...streets };
+
+export type Shot = readonly [scene: keyof typeof SCENES, pose: Pose, expression: Expression];
+
+/** A square JPEG of a dog. The same arguments always give the same picture. */
+export async function paintPortrait(
+  name: string,
+  look: Look,
+  [scene, pose, expression]: Shot,
+): Promise<Buffer> {
+  const chance = chanceFrom(`${name} ${scene} ${pose}`);
+  // A dog always faces the same way, so that its markings stay on their side.
+  const flip = chanceFrom(`${name} facing`).happens(0.5);
+  const closeUp = !('ground' in POSES[pose]);
+  const backdrop = place(
+    closeUp ? { x: -45, y: 0, scale: 1.1 } : { x: 0, y: 0 },
+    SCENES[scene](chance),
+  );
+  const sun = glow([flip ? SIDE : 0, 0, 700], '#FFF2C4', 0.28);
+  const dog = place(
+    { x: flip ? SIDE : 0, y: closeUp ? 18 : 0, flip },
+    drawDog(name, look, pose, expression),
+  );
+  return sharp(Buffer.from(sheet(SIDE, SIDE, backdrop, sun)))
+    .blur(closeUp ? 4.5 : 1.8)
+    .composite([{ input: Buffer.from(sheet(SIDE, SIDE, dog)) }])
+    .jpeg({ quality: 90 })
+    .toBuffer();
+}
