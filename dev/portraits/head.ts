@@ -69,7 +69,8 @@ function markings(look: Look, view: View, chance: Chance): string {
   if (look.old)
     layers.push(
       glow([x, y + 15, 135, 140], '#ECE8E2', 0.9),
-      snout('#ECE8E2', 0.3),
+      snout('#ECE8E2', 0.45),
+      patch(view.whole(CHEEKS), '#ECE8E2', 0.2),
       brows('#ECE8E2', 0.7),
     );
   return layers.join('');

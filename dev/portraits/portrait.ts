@@ -30,10 +30,9 @@ export async function paintPortrait(
     SCENES[scene](chance),
   );
   const sun = glow([flip ? SIDE : 0, 0, 700], '#FFF2C4', 0.28);
-  const dog = place(
-    { x: flip ? SIDE : 0, y: closeUp ? 18 : 0, flip },
-    drawDog(name, look, pose, expression),
-  );
+  // Ears and paws stay inside a feed card's 4:3 crop.
+  const framing = { x: flip ? SIDE - 32 : 32, y: closeUp ? 64 : 18, scale: 0.93, flip };
+  const dog = place(framing, drawDog(name, look, pose, expression));
   return sharp(Buffer.from(sheet(SIDE, SIDE, backdrop, sun)))
     .blur(closeUp ? 4.5 : 1.8)
     .composite([{ input: Buffer.from(sheet(SIDE, SIDE, dog)) }])

@@ -29,7 +29,7 @@ export interface PoseShape {
 
 const SHOULDERS: Limb[] = [
   {
-    edge: '560,650 680,700 800,735 900,800 930,980 560,980',
+    edge: '560,650 680,700 800,735 890,810 920,980 560,980',
     far: true,
     grain: 0.7,
     saddle: '560,620 940,720 940,900 740,880',

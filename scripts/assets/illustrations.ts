@@ -1,6 +1,5 @@
 import { head, MOONLIT, sitting, sleeping, trotting } from './mascot';
 import {
-  BLUSH,
   CANDLE,
   CORAL,
   CREAM,
