@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { buildArt } from './assets/art';
 import { buildBrand } from './assets/brand';
 import { buildFonts } from './assets/fonts';
+import { buildMarkers } from './assets/markers';
 
 const folder = (name: string): string =>
   fileURLToPath(new URL(`../mobile/assets/${name}`, import.meta.url));
@@ -9,5 +10,6 @@ const folder = (name: string): string =>
 await Promise.all([
   buildFonts(folder('fonts')),
   buildBrand(folder('brand')),
+  buildMarkers(folder('markers')),
   buildArt(folder('art')),
 ]);

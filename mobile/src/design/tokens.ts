@@ -128,6 +128,47 @@ export const coatSwatches: Record<CoatColour, readonly [ground: string, marking?
   spotted: ['#FFFFFF', '#26221F'],
 };
 
+const mapByDay = {
+  water: '#C3E0E8',
+  shallows: '#D0E8EE',
+  shore: '#A3CAD5',
+  land: '#F1F5F0',
+  grid: '#E7EDE7',
+  gridBold: '#DBE4DE',
+  ring: '#9FBDC4',
+  boundary: '#7FB0BD',
+  town: '#27434E',
+  village: '#566D79',
+  barangay: '#0B5369',
+  trail: '#C62828',
+  trailEdge: '#FFFFFF',
+  /** A CSS filter for street tiles, which come in daylight colours only. */
+  streetsFilter: 'none',
+};
+
+export type MapColours = typeof mapByDay;
+
+export const mapColours: Record<'light' | 'dark', MapColours> = {
+  light: mapByDay,
+  dark: {
+    water: '#08171D',
+    shallows: '#0C2029',
+    shore: '#2F5360',
+    land: '#1A3038',
+    grid: '#1E363F',
+    gridBold: '#25404A',
+    ring: '#456B78',
+    boundary: '#4F8797',
+    town: '#DCE9EC',
+    village: '#9FB5BE',
+    barangay: '#9BD8E8',
+    trail: '#FF9490',
+    trailEdge: '#08181E',
+    streetsFilter:
+      'invert(1) brightness(1.15) contrast(0.84) sepia(1) hue-rotate(152deg) saturate(1.8)',
+  },
+};
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 40 } as const;
 
 export const corner = { tile: 12, button: 14, card: 16, sheet: 24, pill: 999 } as const;

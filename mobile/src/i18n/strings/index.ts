@@ -4,6 +4,7 @@ export { dog } from './dog';
 export { errors } from './errors';
 export { feed } from './feed';
 export { form } from './form';
+export { mapCanvas } from './mapCanvas';
 export { outbox } from './outbox';
 export { photos } from './photos';
 export { place } from './place';
