@@ -2,7 +2,12 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   setupFilesAfterEnv: ['<rootDir>/jest/setup.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@assets/(.*)$': '<rootDir>/assets/$1',
+    // Unlike Metro, jest does not find a picture that comes in one density only.
+    '^\\./(\\w+)\\.png$': '<rootDir>/assets/markers/$1@3x.png',
+  },
 });
 
 module.exports = {
