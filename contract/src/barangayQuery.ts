@@ -13,6 +13,7 @@ const COST = {
   wholeName: 0,
   wholeTown: 1,
   nameStart: 3,
+  numberStart: 4.5,
   inName: 6.5,
   inAddress: 9.5,
   unmatchedFiller: 0.5,
@@ -61,7 +62,8 @@ export function parseBarangayQuery(text: string): BarangayQuery | null {
     for (const { start, rest } of readings) {
       const found = start.exec(name);
       if (found && rest.every(({ atWordStart }) => atWordStart.test(address))) {
-        return found[0] === name ? COST.wholeName : COST.nameStart;
+        if (found[0] === name) return COST.wholeName;
+        return /\d/.test(name.charAt(found[0].length)) ? COST.numberStart : COST.nameStart;
       }
     }
     if (wholeTown.test(address)) return COST.wholeTown;

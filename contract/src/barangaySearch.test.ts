@@ -28,6 +28,7 @@ test.each([
   ['project vi', 'Project 6, Quezon City'],
   ['san i', 'San Isidro, Quezon City'],
   ['bacao 2 gen trias', 'Bacao II, General Trias City'],
+  ['brgy 5 laoag', 'Bgy. No. 5, San Pedro, Laoag City'],
   ['tondo 76', 'Barangay 76, Manila'],
   ['brgy 630 sta mesa', 'Barangay 630, Manila'],
   ['bgc', 'Fort Bonifacio, Taguig City'],
@@ -51,6 +52,10 @@ test.each([
 test.each(['brgy 76', 'Bgy. No. 76', 'brgy76', '#76'])('%j is the nearest Barangay 76', (typed) => {
   expect(found(typed, PASAY)[0]).toBe('Barangay 76, Pasay City');
   expect(found(typed, TACLOBAN)[0]).toBe('Barangay 76, Tacloban City');
+});
+
+test('a number comes before the longer numbers that start with it', () => {
+  expect(found('5', { lat: 18.198, lng: 120.594 })[0]).toBe('Bgy. No. 5, San Pedro, Laoag City');
 });
 
 test('blank text offers the barangay that a nearby place is named after', () => {
