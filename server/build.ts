@@ -1,0 +1,25 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { build } from 'esbuild';
+
+import manifest from './package.json';
+
+const outdir = join(import.meta.dirname, 'dist');
+
+await rm(outdir, { recursive: true, force: true });
+await build({
+  absWorkingDir: import.meta.dirname,
+  entryPoints: ['src/main.ts', 'src/admin.ts'],
+  outdir,
+  bundle: true,
+  // Keeps what is imported lazily out of the start-up file.
+  splitting: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  // Libraries load from node_modules, where their native code and data files are.
+  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@kapitaso/')),
+  logLevel: 'warning',
+});

@@ -1,0 +1,40 @@
+import { emailField } from '@kapitaso/contract/accounts';
+
+import { upsertModerator } from './accounts/queries';
+import { openDatabase, type Db } from './db/database';
+import { blame, exitWith, readSettings, settingsSchema, SetupError } from './settings';
+
+interface Command {
+  argument: string;
+  run(db: Db, argument: string): Promise<void>;
+}
+
+const COMMANDS = new Map<string, Command>([
+  ['add-moderator', { argument: 'EMAIL', run: addModerator }],
+]);
+
+async function addModerator(db: Db, typed: string): Promise<void> {
+  const { data: email } = emailField.safeParse(typed);
+  if (!email) throw new SetupError(`"${typed}" is not an e-mail address.`);
+  await upsertModerator(db, email, new Date());
+  console.log(`${email} is a moderator. They sign in with that address, as anyone does.`);
+}
+
+async function main([name = '', argument]: string[]): Promise<void> {
+  const command = COMMANDS.get(name);
+  if (!command || !argument) {
+    const usage = [...COMMANDS].map(([key, each]) => `  npm run admin -- ${key} ${each.argument}`);
+    throw new SetupError(['Usage:', ...usage].join('\n'));
+  }
+
+  const settings = readSettings(settingsSchema.pick({ DATABASE_URL: true }), process.env);
+  const database = openDatabase(settings.DATABASE_URL);
+  try {
+    await database.migrate().catch(blame('DATABASE_URL'));
+    await command.run(database, argument);
+  } finally {
+    await database.close();
+  }
+}
+
+main(process.argv.slice(2)).catch(exitWith);

@@ -1,0 +1,39 @@
+import type { FastifyHelmetOptions } from '@fastify/helmet';
+
+import type { ServerInfo } from '@kapitaso/contract/serverInfo';
+
+/** "https://{s}.tiles.example/{z}/{x}/{y}.png" is served from "https://*.tiles.example". */
+function tileOrigin(template: string): string {
+  return template.split('/', 3).join('/').replace('{s}', '*');
+}
+
+export function securityHeaders({ publicUrl, mapTileUrl }: ServerInfo): FastifyHelmetOptions {
+  const { origin, protocol } = new URL(publicUrl);
+  const isSecure = protocol === 'https:';
+  const pictures = ["'self'", 'blob:', 'data:', ...(mapTileUrl ? [tileOrigin(mapTileUrl)] : [])];
+
+  return {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // react-native-web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: pictures,
+        connectSrc: [...pictures, origin.replace(/^http/, 'ws')],
+        objectSrc: ["'none'"],
+        baseUri: ["'self'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    strictTransportSecurity: isSecure,
+    // Photos show in link previews, and in an app that is served from another origin.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    xFrameOptions: { action: 'deny' },
+    // These speak only to Internet Explorer and Flash, and every reply would pay for them.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  };
+}

@@ -1,0 +1,59 @@
+import sharp, { type OutputInfo } from 'sharp';
+
+import { PHOTO_LIMITS } from '@kapitaso/contract/limits';
+
+import { Refusal } from '../refusal';
+import { RENDITIONS, type RenditionRule, type Renditions } from './renditions';
+
+// No picture is worked on twice, and one thread for each keeps the process small.
+sharp.cache(false);
+sharp.concurrency(1);
+
+const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+const LOWEST_QUALITY = 40;
+
+interface Pixels {
+  data: Buffer;
+  info: OutputInfo;
+}
+
+function refuseUnreadable(): never {
+  throw new Refusal('photoUnreadable');
+}
+
+async function decodeUpright(upload: Buffer): Promise<Pixels> {
+  // Checked first, so that an upload never reaches the decoders of other formats.
+  if (!upload.subarray(0, JPEG_START.length).equals(JPEG_START)) refuseUnreadable();
+
+  const photo = sharp(upload, { autoOrient: true, limitInputPixels: false });
+  const { width, height } = await photo.metadata().catch(refuseUnreadable);
+  if (Math.max(width, height) > PHOTO_LIMITS.longestSidePx) throw new Refusal('photoTooManyPixels');
+
+  // Only a whole decode finds a file that was cut short.
+  return photo.raw().toBuffer({ resolveWithObject: true }).catch(refuseUnreadable);
+}
+
+/** A busy picture is made smaller and plainer until it fits. */
+async function encode(pixels: Pixels, rule: RenditionRule): Promise<Buffer> {
+  const { width, height, channels } = pixels.info;
+  const encoded = await sharp(pixels.data, { raw: { width, height, channels } })
+    .resize(rule.sidePx, rule.sidePx, { fit: 'inside', withoutEnlargement: true })
+    .toFormat(rule.format, { quality: rule.quality, effort: 2 })
+    .toBuffer();
+  if (encoded.length <= rule.mostBytes) return encoded;
+  return encode(pixels, {
+    ...rule,
+    sidePx: Math.round(rule.sidePx * 0.85),
+    quality: Math.max(LOWEST_QUALITY, rule.quality - 10),
+  });
+}
+
+/** Every rendition is made from bare pixels, so none of the upload's metadata can reach it. */
+export async function renderPhoto(upload: Buffer): Promise<Renditions> {
+  const pixels = await decodeUpright(upload);
+  return {
+    full: await encode(pixels, RENDITIONS.full),
+    card: await encode(pixels, RENDITIONS.card),
+    thumb: await encode(pixels, RENDITIONS.thumb),
+  };
+}

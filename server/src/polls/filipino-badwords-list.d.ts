@@ -1,0 +1,4 @@
+declare module 'filipino-badwords-list' {
+  const list: { array: string[] };
+  export default list;
+}
