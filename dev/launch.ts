@@ -1,0 +1,74 @@
+import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
+
+import { z } from 'zod';
+
+import { sql } from '@kapitaso/server/db/database';
+import type { Mail } from '@kapitaso/server/mail/mailer';
+import { exitWith, readSettings, settingsSchema } from '@kapitaso/server/settings';
+
+import { readSignIn } from '../test/support/recordingMailer';
+import { createDatabaseIfMissing, devDatabaseUrl } from './postgres';
+import { startDevServer, type DevServer } from './server';
+
+const { shape } = settingsSchema;
+
+const devSettingsSchema = settingsSchema
+  .pick({ DATABASE_CONNECTIONS: true, MAP_TILE_URL: true, MAP_TILE_CREDIT: true, LOG_LEVEL: true })
+  .extend({
+    DATABASE_URL: shape.DATABASE_URL.default(devDatabaseUrl),
+    PORT: shape.PORT.default(3000),
+    // Every interface, so that a phone on the same network can reach it.
+    HOST: shape.HOST.default('0.0.0.0'),
+    PUBLIC_URL: shape.PUBLIC_URL.optional(),
+    MEDIA_DIR: shape.MEDIA_DIR.default(fileURLToPath(new URL('../.data/media', import.meta.url))),
+    EXPO_PORT: shape.PORT.default(8081),
+    /** A browser build to serve under /app/, in place of sending people to Expo. */
+    WEB_DIR: z.string().optional(),
+  });
+
+export type DevSettings = z.infer<typeof devSettingsSchema>;
+
+export function readDevSettings(): DevSettings {
+  return readSettings(devSettingsSchema, process.env);
+}
+
+function printMail(mail: Mail): void {
+  const secrets = readSignIn(mail);
+  console.log(`Mail to ${mail.to}: ${mail.subject}`);
+  if (secrets) console.log(`  Link  ${secrets.link}\n  Code  ${secrets.code}`);
+}
+
+async function wantsDemo(dev: DevServer): Promise<boolean> {
+  const { values } = parseArgs({ options: { empty: { type: 'boolean' } } });
+  return !values.empty && !(await dev.ctx.db.first(sql`select 1 from dogs limit 1`));
+}
+
+/** The API half of `npm run dev`. */
+export async function launchApi(settings: DevSettings): Promise<DevServer> {
+  await createDatabaseIfMissing(settings.DATABASE_URL);
+  const dev = await startDevServer({
+    databaseUrl: settings.DATABASE_URL,
+    connections: settings.DATABASE_CONNECTIONS,
+    mediaDir: settings.MEDIA_DIR,
+    host: settings.HOST,
+    port: settings.PORT,
+    publicUrl: settings.PUBLIC_URL,
+    expoPort: settings.EXPO_PORT,
+    webDir: settings.WEB_DIR,
+    mapTileUrl: settings.MAP_TILE_URL,
+    mapTileCredit: settings.MAP_TILE_CREDIT,
+    logLevel: settings.LOG_LEVEL,
+    onMail: printMail,
+  });
+  if (await wantsDemo(dev)) console.log('The database has no dogs yet.');
+  return dev;
+}
+
+/** Ctrl-C reaches a process from its terminal and again from npm, so only the first one counts. */
+export function onInterrupt(stop: () => Promise<unknown>): void {
+  let stopping: Promise<never> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => (stopping ??= stop().then(() => process.exit(0), exitWith)));
+  }
+}
