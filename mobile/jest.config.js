@@ -1,3 +1,5 @@
+process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1:9';
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,

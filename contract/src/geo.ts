@@ -31,6 +31,10 @@ export function bboxAround({ lat, lng }: Point, radiusM: number): Bbox {
   return [lng - lngSpan, lat - latSpan, lng + lngSpan, lat + latSpan];
 }
 
+export function bboxCentre([west, south, east, north]: Bbox): Point {
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+}
+
 export function bboxHolds([west, south, east, north]: Bbox, { lat, lng }: Point): boolean {
   return lng >= west && lng <= east && lat >= south && lat <= north;
 }

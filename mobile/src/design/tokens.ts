@@ -41,6 +41,8 @@ const day = {
   onAccent: '#0F2933',
   missing: '#C62828',
   missingSoft: '#FFEDED',
+  scrim: brand.scrim,
+  onPhoto: brand.white,
 };
 
 export type Palette = typeof day;
@@ -65,6 +67,8 @@ const night: Palette = {
   onAccent: '#0F2933',
   missing: '#FF9490',
   missingSoft: '#3F1D1F',
+  scrim: brand.scrim,
+  onPhoto: brand.white,
 };
 
 export const palettes = {
@@ -181,6 +185,8 @@ export const size = {
   photoTile: 80,
   icon: 22,
   smallIcon: 16,
+  topBar: 56,
+  tabBar: 60,
   /** The phone-width column in a wide browser window. */
   column: 460,
   /** Room at the foot of a tab's list for the floating Tag button. */

@@ -48,10 +48,6 @@ export const activity = {
   iFed: ['I fed them', 'Pinakain ko'],
   iFedDog: ['I fed them: {{name}}', 'Pinakain ko: {{name}}'],
   addNote: ['Add note', 'Mag-note'],
-  noteNeeded: [
-    'Write a note, or add a photo or a condition.',
-    'Sumulat ng note, o maglagay ng litrato o kalagayan.',
-  ],
   conditionHint: ['Shown as a badge for 14 days.', 'Makikita bilang badge nang 14 na araw.'],
   seenHere: ['Seen here', 'Nakita rito'],
   seenExample: ['By the tricycle stand, looks well', 'Sa may TODA, mukhang maayos naman'],

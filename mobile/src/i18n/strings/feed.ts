@@ -17,6 +17,7 @@ export const feed = {
     'Follow a dog from its profile to hear when a neighbour checks in.',
     'I-follow ang aso sa profile niya para malaman kapag may kumumusta.',
   ],
+  tagFirst: ['Tag the first one', 'I-tag ang una'],
   seeAll: ['See all dogs', 'Tingnan lahat ng aso'],
   chooseHome: ['Which is your barangay?', 'Alin ang barangay mo?'],
   changeHome: ['Change my barangay', 'Palitan ang barangay ko'],

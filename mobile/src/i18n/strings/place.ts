@@ -32,6 +32,10 @@ export const place = {
   },
   whichBarangay: ['Which barangay is this?', 'Anong barangay ito?'],
   search: ['Search barangay or city', 'Maghanap ng barangay o lungsod'],
+  searchHint: [
+    'Type a few letters, like “sto nino” or “brgy 76 pasay”.',
+    'Mag-type ng ilang letra, gaya ng “sto nino” o “brgy 76 pasay”.',
+  ],
   likely: ['Likely nearby', 'Malamang malapit'],
   results: ['Results', 'Mga resulta'],
   noMatch: [

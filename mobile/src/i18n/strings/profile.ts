@@ -8,7 +8,7 @@ export const profile = {
   carers: ['Carers', 'Nag-aalaga'],
   firstNote: ['First note', 'Unang note'],
   about: ['About', 'Tungkol sa kanya'],
-  knownSince: ['Known since', 'Kilala mula'],
+  knownSince: ['Known since {{date}}', 'Kilala mula {{date}}'],
   miniMap: [
     'Map of {{place}}. Long-press to open in a maps app',
     'Mapa ng {{place}}. Pindutin nang matagal para buksan sa maps app',

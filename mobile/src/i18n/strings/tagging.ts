@@ -10,6 +10,7 @@ export const tagging = {
     'Mawawala ang mga litrato, pin at isinulat mo.',
   ],
   discard: ['Discard', 'Itapon'],
+  photoHint: ['A clear look at the face helps most.', 'Mas maganda kung kita ang mukha niya.'],
   nameHint: [
     'Leave it blank and the neighbours will vote on one.',
     'Iwanang blangko at pagbobotohan ng mga kapitbahay.',

@@ -1,0 +1,76 @@
+import type { NewActivity } from '@kapitaso/contract/activity';
+import type { NewDog } from '@kapitaso/contract/dogs';
+import type { ErrorReply } from '@kapitaso/contract/errors';
+import type { NewRemembrance } from '@kapitaso/contract/memorials';
+import type { NewReport } from '@kapitaso/contract/moderation';
+import type { Barangay } from '@kapitaso/contract/places';
+
+/** Something to tell the server about one dog. `barangay` names the pin while it is pending. */
+export type Write = { dogId: string; dogName: string | null } & (
+  | { kind: 'dog'; body: NewDog; barangay: Barangay }
+  | { kind: 'activity'; body: NewActivity; barangay?: Barangay }
+  | { kind: 'retraction'; body: { clientId: string; activityId: string } }
+  | { kind: 'remembrance'; body: NewRemembrance }
+  | { kind: 'report'; body: NewReport }
+);
+
+/** The server's last word on an item; `photo` is set when it was about one photo. */
+export interface Objection extends ErrorReply {
+  photo?: string;
+}
+
+export interface Progress {
+  /** The server's key for each device photo uploaded so far. */
+  uploaded: Record<string, string>;
+  failures: number;
+  /** When to try next; null while only the user can move it on. */
+  dueAt: number | null;
+  objection: Objection | null;
+}
+
+export type OutboxItem = Write & Progress & { id: string; queuedAt: string };
+
+export type OutboxItemOf<Kind extends Write['kind']> = Extract<OutboxItem, { kind: Kind }>;
+
+export function toOutboxItem(write: Write, now: Date): OutboxItem {
+  return {
+    ...write,
+    id: write.body.clientId,
+    queuedAt: now.toISOString(),
+    uploaded: {},
+    failures: 0,
+    dueAt: 0,
+    objection: null,
+  };
+}
+
+export function photosOf({ body }: Write): string[] {
+  return 'photoKeys' in body ? (body.photoKeys ?? []) : [];
+}
+
+export function swapPhotos<Item extends Write>(item: Item, swaps: Record<string, string>): Item {
+  const photoKeys = photosOf(item).map((photo) => swaps[photo] ?? photo);
+  return photoKeys.length === 0 ? item : { ...item, body: { ...item.body, photoKeys } };
+}
+
+const TYPED_FIELDS = ['name', 'marks', 'description', 'note', 'text'];
+
+/** All that the user typed, so that a refusal loses none of it. */
+export function typedTextOf({ body }: Write): string {
+  const fields = new Map<string, unknown>(Object.entries(body));
+  return TYPED_FIELDS.map((field) => fields.get(field))
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** The oldest item of each dog: the only ones that may be sent. */
+export function firstInLine(items: OutboxItem[]): OutboxItem[] {
+  const byDog = new Map<string, OutboxItem>();
+  for (const item of items) if (!byDog.has(item.dogId)) byDog.set(item.dogId, item);
+  return [...byDog.values()];
+}
+
+/** Ends an item's wait, unless it is for a photo that would only be refused again. */
+export function hurried(item: OutboxItem): OutboxItem {
+  return item.objection?.photo ? item : { ...item, dueAt: 0 };
+}

@@ -1,0 +1,32 @@
+import type { Page } from '@kapitaso/contract/fields';
+import type { InfiniteData } from '@tanstack/react-query';
+
+export type Pages<Item> = InfiniteData<Page<Item>>;
+
+/** Spread into `useInfiniteQuery` for any list that the API pages. */
+export const paging = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: ({ next }: { next: string | null }): string | null => next,
+};
+
+/** A record that moved while the reader paged may come twice; its first place stands. */
+export function itemsOf<Item>(data: Pages<Item> | undefined, idOf: (item: Item) => string): Item[] {
+  const items = data?.pages.flatMap((page) => page.items) ?? [];
+  return [...new Map(items.map((item) => [idOf(item), item])).values()];
+}
+
+export function mapPages<Item>(
+  data: Pages<Item> | undefined,
+  change: (items: Item[], pageIndex: number) => Item[],
+): Pages<Item> | undefined {
+  return (
+    data && {
+      ...data,
+      pages: data.pages.map((page, index) => ({ ...page, items: change(page.items, index) })),
+    }
+  );
+}
+
+export function firstPages<Data>(data: InfiniteData<Data>, count: number): InfiniteData<Data> {
+  return { pages: data.pages.slice(0, count), pageParams: data.pageParams.slice(0, count) };
+}

@@ -1,0 +1,33 @@
+import type { InfiniteData } from '@tanstack/react-query';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+
+import { firstPages } from './pages';
+
+/** Android cannot read back an entry over about 2 MB, and a character may take three bytes. */
+const MOST_CHARACTERS = 600_000;
+const PAGES_KEPT = 2;
+
+type SavedQuery = PersistedClient['clientState']['queries'][number];
+
+const isPaged = (data: unknown): data is InfiniteData<unknown> =>
+  typeof data === 'object' && data !== null && 'pageParams' in data;
+
+function lastGoodReply(query: SavedQuery): SavedQuery {
+  const { data } = query.state;
+  const kept = isPaged(data) ? firstPages(data, PAGES_KEPT) : data;
+  return {
+    ...query,
+    state: { ...query.state, data: kept, status: 'success', error: null, fetchFailureReason: null },
+  };
+}
+
+/** The feed, and then the newest other replies, as far as they fit. */
+export function serialiseReplies(client: PersistedClient): string {
+  const isFeed = (query: SavedQuery): number => Number(query.queryKey[0] === 'feed');
+  let room = MOST_CHARACTERS;
+  const queries = client.clientState.queries
+    .map(lastGoodReply)
+    .sort((a, b) => isFeed(b) - isFeed(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => room > 0 && (room -= JSON.stringify(query).length) > 0);
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}

@@ -1,0 +1,31 @@
+import type { OutboxItem } from '@/domain/outbox/items';
+import { pendingEntry } from '@/domain/outbox/pending';
+import { createActivity, deleteActivity } from '@/services/activity';
+import { write } from '@/services/api';
+import { refreshDog, rememberNewDog, rememberNewEntry } from '@/services/cache/dogs';
+import { createDog, dogPath } from '@/services/dogs';
+
+/** Sends one item whose photos are uploaded, and brings the cache up to date with it. */
+export async function deliver(item: OutboxItem): Promise<void> {
+  const { dogId } = item;
+  switch (item.kind) {
+    case 'dog': {
+      rememberNewDog(await createDog(item.body));
+      const firstEntry = pendingEntry(item);
+      if (firstEntry) rememberNewEntry(Object.assign(firstEntry, { pending: false }));
+      return void refreshDog(dogId);
+    }
+    case 'activity':
+      rememberNewEntry(await createActivity(dogId, item.body));
+      return void refreshDog(dogId);
+    case 'retraction':
+      await deleteActivity(item.body.activityId);
+      return refreshDog(dogId);
+    case 'remembrance':
+      await write('POST', `${dogPath(dogId)}/memorial/messages`, item.body);
+      return refreshDog(dogId);
+    case 'report':
+      await write('POST', `${dogPath(dogId)}/reports`, item.body);
+      return void refreshDog(dogId);
+  }
+}

@@ -1,0 +1,5 @@
+import type { ServerInfo } from '@kapitaso/contract/serverInfo';
+
+import { read } from './api';
+
+export const fetchServerInfo = (): Promise<ServerInfo> => read('/config');
