@@ -1,0 +1,28 @@
+import '@/i18n/setup';
+
+import { QueryClientProvider } from '@tanstack/react-query';
+import { SplashScreen } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+
+import { AppColumn } from '@/components/frame/AppColumn';
+import { AppStack } from '@/components/frame/AppStack';
+import { Toasts } from '@/components/ui/Toasts';
+import { useLaunch } from '@/hooks/useLaunch';
+
+export { CrashScreen as ErrorBoundary } from '@/components/frame/CrashScreen';
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement | null {
+  const replies = useLaunch();
+  useEffect(() => void (replies && SplashScreen.hideAsync()), [replies]);
+  if (!replies) return null;
+  return (
+    <QueryClientProvider client={replies}>
+      <AppColumn>
+        <AppStack />
+        <Toasts />
+      </AppColumn>
+    </QueryClientProvider>
+  );
+}

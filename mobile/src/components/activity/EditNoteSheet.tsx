@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NoteField } from '@/components/form/DogFields';
+import { Button } from '@/components/ui/Button';
+import { FailureNotice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { noteOnlySchema } from '@/domain/entryForms';
+import type { Entry } from '@/domain/timeline';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useNoteEdit } from '@/hooks/useEntryActions';
+
+export function EditNoteSheet({
+  entry,
+  onClose,
+}: {
+  entry: Entry;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit, discardDraft } = useDraftForm(`edit:${entry.id}`, noteOnlySchema, {
+    note: entry.note,
+  });
+  const edit = useNoteEdit(entry);
+  const save = handleSubmit(({ note }) =>
+    edit.mutate(note ?? null, {
+      onSuccess: () => {
+        discardDraft();
+        onClose();
+      },
+    }),
+  );
+  return (
+    <Sheet
+      title={t('activity.editNote')}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} busy={edit.isPending} onPress={save} />}
+    >
+      <NoteField control={control} name="note" />
+      <FailureNotice error={edit.error} />
+    </Sheet>
+  );
+}

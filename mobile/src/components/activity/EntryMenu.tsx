@@ -1,0 +1,60 @@
+import type { Profile } from '@kapitaso/contract/dogs';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '@/components/ui/Dialog';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import type { Entry } from '@/domain/timeline';
+import { useEntryActions } from '@/hooks/useEntryActions';
+
+import { EditNoteSheet } from './EditNoteSheet';
+
+interface EntryMenuProps {
+  dog: Profile;
+  entry: Entry;
+  onClose: () => void;
+}
+
+export function EntryMenu({ dog, entry, onClose }: EntryMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { retract } = useEntryActions(dog);
+  const [step, setStep] = useState<'menu' | 'edit' | 'delete'>('menu');
+
+  if (step === 'edit') return <EditNoteSheet entry={entry} onClose={onClose} />;
+  if (step === 'delete') {
+    const onPress = (): void => {
+      retract(entry.id);
+      onClose();
+    };
+    return (
+      <Dialog
+        title={t('activity.deleteTitle')}
+        body={t(entry.first ? 'activity.deleteFirstBody' : 'activity.deleteBody')}
+        actions={[{ look: 'missing', label: t('common.delete'), onPress }]}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={t(`activity.types.${entry.type}`)} onClose={onClose}>
+      <RowGroup>
+        {entry.mine && (
+          <ListRow
+            icon="create-outline"
+            title={t('activity.editNote')}
+            onPress={() => setStep('edit')}
+          />
+        )}
+        {entry.mine && (!entry.first || entry.note !== null) && (
+          <ListRow
+            icon="trash-outline"
+            tone="missing"
+            title={t('common.delete')}
+            onPress={() => setStep('delete')}
+          />
+        )}
+      </RowGroup>
+    </Sheet>
+  );
+}

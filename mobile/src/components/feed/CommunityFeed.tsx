@@ -1,0 +1,71 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HomeBarangaySheet } from '@/components/place/HomeBarangaySheet';
+import { Button } from '@/components/ui/Button';
+import { Fact } from '@/components/ui/Fact';
+import { FilterChips } from '@/components/ui/FilterChips';
+import { Row } from '@/components/ui/Stack';
+import { space } from '@/design/tokens';
+import { FEED_FILTERS, type FeedFilter, type FeedScope } from '@/domain/feed';
+import { placeName } from '@/i18n/placeWords';
+import { prefer, usePreferences } from '@/stores/preferences';
+
+import { FeedList } from './FeedList';
+
+export function CommunityFeed(): ReactElement {
+  const { t } = useTranslation();
+  const filter = usePreferences(({ feedFilter }) => feedFilter);
+  const home = usePreferences((preferences) => preferences.home);
+  const [askingHome, setAskingHome] = useState(false);
+  const homeCode = home?.code;
+  const scope = useMemo(
+    (): FeedScope =>
+      ({ all: {}, barangay: { barangay: homeCode }, followed: { followed: true } })[filter],
+    [filter, homeCode],
+  );
+
+  const choose = (feedFilter: FeedFilter): void =>
+    feedFilter === 'barangay' && !home ? setAskingHome(true) : prefer({ feedFilter });
+
+  const homeRow = home && (
+    <Row style={{ justifyContent: 'space-between', paddingLeft: space.lg, paddingRight: space.xs }}>
+      <Fact
+        icon="location"
+        colour="text"
+        text={placeName({ barangay: home.name, city: home.city })}
+      />
+      <Button
+        small
+        look="quiet"
+        label={t('common.change')}
+        aria-label={t('feed.changeHome')}
+        onPress={() => setAskingHome(true)}
+      />
+    </Row>
+  );
+
+  return (
+    <>
+      <FeedList
+        scope={scope}
+        heading={filter === 'barangay' ? homeRow : null}
+        filters={
+          <FilterChips
+            label={t('feed.filter')}
+            choices={FEED_FILTERS}
+            chosen={filter}
+            labelOf={(choice) => t(`feed.filters.${choice}`)}
+            onChoose={choose}
+          />
+        }
+      />
+      {askingHome && (
+        <HomeBarangaySheet
+          onChosen={() => prefer({ feedFilter: 'barangay' })}
+          onClose={() => setAskingHome(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { router, Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+
+import { useIdleChores } from '@/hooks/useIdleChores';
+import { useServerSync } from '@/hooks/useServerSync';
+import { useSessionStore } from '@/stores/session';
+
+function returnToStart(): void {
+  // The tabs lead to Start by themselves once they are in front.
+  router.dismissTo('/');
+}
+
+/** Every screen, and the work that goes on behind them all. */
+export function AppStack(): ReactElement {
+  useServerSync();
+  useIdleChores();
+  useEffect(
+    () =>
+      useSessionStore.subscribe(
+        (now, before) => before.stage === 'started' && now.stage !== 'started' && returnToStart(),
+      ),
+    [],
+  );
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+      <Stack.Screen name="start" options={{ animation: 'fade' }} />
+      <Stack.Screen name="tag" options={{ animation: 'slide_from_bottom' }} />
+    </Stack>
+  );
+}

@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Logo } from '@/components/ui/Logo';
+import { Notice } from '@/components/ui/Notice';
+import { Pager } from '@/components/ui/Pager';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { themedStyles } from '@/design/theme';
+import { corner, size, space } from '@/design/tokens';
+import { useLanguage } from '@/hooks/useLanguage';
+import { usePublicUrl } from '@/hooks/useServerInfo';
+import { openOutside } from '@/platform/links';
+
+import { SLIDES, WelcomeSlide } from './WelcomeSlide';
+
+export function Welcome({
+  expired,
+  onStart,
+}: {
+  expired: boolean;
+  onStart: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const publicUrl = usePublicUrl();
+  const [language, chooseLanguage] = useLanguage();
+  const [shown, setShown] = useState(0);
+  const otherLanguage = language === 'en' ? 'fil' : 'en';
+
+  return (
+    <Column fill style={{ paddingTop: insets.top + space.sm, paddingBottom: insets.bottom }}>
+      <Row style={styles.inset}>
+        <Logo />
+        <Text variant="heading" colour="primary" fill>
+          {t('common.appName')}
+        </Text>
+        <Chip
+          label={t(`common.languages.${otherLanguage}`)}
+          leading={<Icon name="globe-outline" size={size.smallIcon} colour="primary" />}
+          onPress={() => chooseLanguage(otherLanguage)}
+        />
+      </Row>
+      <Row role="tablist" style={styles.inset}>
+        {SLIDES.map((slide, index) => (
+          <Touchable
+            key={slide}
+            role="tab"
+            aria-selected={index === shown}
+            aria-label={t('start.slide', { number: index + 1, total: SLIDES.length })}
+            onPress={() => setShown(index)}
+            style={[styles.target, { flex: 1 }]}
+          >
+            <View style={[styles.bar, index <= shown && styles.reached]} />
+          </Touchable>
+        ))}
+      </Row>
+      <Pager
+        index={shown}
+        onChange={setShown}
+        pages={SLIDES.map((slide) => (
+          <WelcomeSlide key={slide} slide={slide} />
+        ))}
+      />
+      <Column style={[styles.inset, { paddingTop: space.sm }]}>
+        <Column gap="sm">
+          {expired ? (
+            <Notice role="alert" text={t('start.expired')} />
+          ) : (
+            <Text variant="caption" colour="muted" centred>
+              {t('start.free')}
+            </Text>
+          )}
+          <Button label={t('start.start')} onPress={onStart} />
+        </Column>
+        <Touchable
+          onPress={() => openOutside(`${publicUrl}/rules?lang=${language}`)}
+          style={styles.target}
+        >
+          <Text
+            variant="caption"
+            colour="primary"
+            centred
+            style={{ textDecorationLine: 'underline' }}
+          >
+            {t('start.rules')}
+          </Text>
+        </Touchable>
+      </Column>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  inset: { paddingHorizontal: space.xl },
+  target: { minHeight: size.touch, justifyContent: 'center' },
+  bar: { height: 4, borderRadius: corner.pill, backgroundColor: colours.border },
+  reached: { backgroundColor: colours.primary },
+}));

@@ -1,0 +1,105 @@
+import { PHOTO_LIMITS } from '@kapitaso/contract/limits';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+
+import {
+  ColoursField,
+  ConditionsField,
+  MarksField,
+  NoteField,
+  SexField,
+  TemperamentField,
+} from '@/components/form/DogFields';
+import { PhotosField } from '@/components/form/PhotosField';
+import { PlaceField } from '@/components/form/PlaceField';
+import { TextField } from '@/components/form/TextField';
+import { Screen } from '@/components/frame/Screen';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { BLANK_TAG, TAG_DRAFT, tagFormSchema } from '@/domain/tagForm';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useTagStray } from '@/hooks/useTagging';
+
+import { PossibleMatches } from './PossibleMatches';
+
+export function TagForm({ onDone }: { onDone: (dogId: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const scroller = useRef<ScrollView>(null);
+  const { control, submitOnce, getValues, reset, discardDraft } = useDraftForm(
+    TAG_DRAFT,
+    tagFormSchema,
+    BLANK_TAG,
+  );
+  const tagStray = useTagStray();
+  const [startingOver, setStartingOver] = useState(false);
+
+  const submit = (): Promise<unknown> =>
+    submitOnce(
+      (tag) => onDone(tagStray(tag)),
+      // A text field brings itself into view by taking the focus; these two cannot.
+      (errors) => (errors.photoKeys ?? errors.place) && scroller.current?.scrollTo({ y: 0 }),
+    )();
+
+  function startOver(): void {
+    reset(BLANK_TAG);
+    discardDraft();
+    setStartingOver(false);
+  }
+
+  return (
+    <Screen
+      title={t('tagging.title')}
+      scrollRef={scroller}
+      action={
+        <IconButton
+          icon="trash-outline"
+          label={t('tagging.startOver')}
+          onPress={() => setStartingOver(true)}
+        />
+      }
+      footer={<Button look="accent" icon="paw" label={t('tagging.submit')} onPress={submit} />}
+    >
+      <PhotosField
+        control={control}
+        name="photoKeys"
+        draftKey={TAG_DRAFT}
+        most={PHOTO_LIMITS.perPost}
+        hint={t('tagging.photoHint')}
+      />
+      <PlaceField control={control} name="place" />
+      <ColoursField control={control} name="colours" />
+      <PossibleMatches
+        control={control}
+        readDraft={getValues}
+        onMerged={(dogId) => {
+          discardDraft();
+          onDone(dogId);
+        }}
+      />
+      <NoteField control={control} name="note" optional />
+      <ConditionsField control={control} name="conditions" />
+      <TextField
+        control={control}
+        name="name"
+        optional
+        label={t('dog.fields.name')}
+        placeholder={t('tagging.nameExample')}
+        hint={t('tagging.nameHint')}
+        autoCapitalize="words"
+      />
+      <SexField control={control} name="sex" />
+      <TemperamentField control={control} name="temperament" />
+      <MarksField control={control} name="marks" />
+      {startingOver && (
+        <Dialog
+          title={t('tagging.startOverTitle')}
+          body={t('tagging.startOverBody')}
+          actions={[{ look: 'missing', label: t('tagging.discard'), onPress: startOver }]}
+          onClose={() => setStartingOver(false)}
+        />
+      )}
+    </Screen>
+  );
+}

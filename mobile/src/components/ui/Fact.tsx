@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { size, type ColourName } from '@/design/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface FactProps {
+  icon: IconName;
+  text: string;
+  /** Setting a colour also makes it bold. */
+  colour?: ColourName;
+}
+
+/** A small line such as a place or a time, behind its icon. */
+export function Fact({ icon, text, colour }: FactProps): ReactElement {
+  return (
+    <Row style={{ gap: 6, flexShrink: 1 }}>
+      <Icon name={icon} size={size.smallIcon} colour={colour ?? 'muted'} />
+      <Text variant={colour ? 'badge' : 'caption'} colour={colour ?? 'muted'}>
+        {text}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { brand, size } from '@/design/tokens';
+
+interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The dimmed layer under a sheet or a dialog. It is open for as long as it is mounted. */
+export function Overlay({ label, onClose, style, children }: OverlayProps): ReactElement {
+  // No native animation: iOS will not present one modal while another is still animating away.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <View onAccessibilityEscape={onClose} style={[styles.column, style]}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: brand.scrim },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { shadow, size, space } from '@/design/tokens';
+import type { ToastContent } from '@/platform/toast';
+
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const ICONS = {
+  good: 'checkmark-circle',
+  missing: 'alert-circle',
+  primary: 'information-circle',
+} as const;
+
+function ToastCard({ message, tone = 'good', action }: ToastContent): ReactElement {
+  return (
+    <Card role="alert" gap="sm" align="center" style={styles.card}>
+      <Icon name={ICONS[tone]} colour={tone} />
+      <Text variant="label" fill style={{ paddingVertical: space.md }}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          small
+          look="quiet"
+          label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </Card>
+  );
+}
+
+const config: ToastConfig = {
+  kapitaso: ({ props, isVisible }: ToastConfigParams<ToastContent>) =>
+    isVisible && <ToastCard {...props} />,
+};
+
+export function Toasts(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={bottom + size.tabBar + size.floatingClearance - space.sm}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    width: '92%',
+    minHeight: size.button,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    boxShadow: shadow.floating,
+  },
+});

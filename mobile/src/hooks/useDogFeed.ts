@@ -1,0 +1,79 @@
+import type { Dog } from '@kapitaso/contract/dogs';
+import type { Bbox } from '@kapitaso/contract/geo';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+
+import { feedWithPending, type FeedScope } from '@/domain/feed';
+import type { MaybePending } from '@/domain/outbox/pending';
+import { firstPages, itemsOf, paging, type Pages } from '@/domain/pages';
+import { replies } from '@/services/cache/client';
+import { refreshDog } from '@/services/cache/dogs';
+import { keys } from '@/services/cache/keys';
+import { fetchFeed } from '@/services/dogs';
+import type { Interest } from '@/services/live';
+import { wasPostedHere } from '@/services/outbox/sender';
+import { useOutboxItems } from '@/stores/outbox';
+import { useIsSignedIn } from '@/stores/session';
+
+import { useLiveEvents } from './useLiveEvents';
+
+const WHOLE_COUNTRY: Bbox = [112, 3, 128, 22];
+
+export interface DogFeed {
+  dogs: MaybePending<Dog>[];
+  query: UseInfiniteQueryResult;
+  /** Something has happened that would reorder the cards; `refresh` shows it. */
+  hasNews: boolean;
+  refresh: () => Promise<void>;
+}
+
+function interestIn({ barangay, followed }: FeedScope, dogs: Dog[]): Interest {
+  if (followed) return { dogIds: dogs.map(({ id }) => id) };
+  return barangay ? { barangay } : { bbox: WHOLE_COUNTRY };
+}
+
+/** `isAtTop` says whether the cards may be reordered without asking. */
+export function useDogFeed(scope: FeedScope, isAtTop: () => boolean): DogFeed {
+  const signedIn = useIsSignedIn();
+  const queryKey = [...keys.feed, scope];
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchFeed(scope, pageParam),
+    enabled: signedIn || !scope.followed,
+    staleTime: 0,
+    ...paging,
+  });
+  const outbox = useOutboxItems();
+  const dogs = useMemo(
+    () =>
+      feedWithPending(
+        itemsOf(query.data, ({ id }) => id),
+        outbox,
+        scope,
+      ),
+    [query.data, outbox, scope],
+  );
+  const [hasNews, setHasNews] = useState(false);
+
+  async function refresh(): Promise<void> {
+    setHasNews(false);
+    // A refetch would otherwise load every page that was ever scrolled to.
+    replies.setQueryData<Pages<Dog>>(queryKey, (feed) => feed && firstPages(feed, 1));
+    await replies.refetchQueries({ queryKey, exact: true });
+  }
+
+  useLiveEvents(interestIn(scope, dogs), (event) => {
+    if (event.type === 'notification.created') return;
+    if (event.type === 'reconnected') return isAtTop() ? void refresh() : setHasNews(true);
+    const card = dogs.find(({ id }) => id === event.dogId);
+    if (event.type === 'activity.created') {
+      if (!wasPostedHere(event.activityId)) setHasNews(true);
+    } else if (card) {
+      if (card.status !== event.status) void refreshDog(card.id);
+    } else if (event.status === 'missing') {
+      setHasNews(true);
+    }
+  });
+
+  return { dogs, query, hasNews, refresh };
+}

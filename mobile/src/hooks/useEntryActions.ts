@@ -1,0 +1,59 @@
+import type { NewActivity } from '@kapitaso/contract/activity';
+import type { Dog } from '@kapitaso/contract/dogs';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { pinOf, type Place } from '@/domain/formFields';
+import type { Entry } from '@/domain/timeline';
+import { newId } from '@/platform/ids';
+import { editNote } from '@/services/activity';
+import { refreshDog } from '@/services/cache/dogs';
+import { post } from '@/services/outbox/sender';
+import { discardFromOutbox } from '@/stores/outbox';
+
+import { postWithThanks } from './posting';
+
+export type NewEntry = Pick<NewActivity, 'type' | 'note' | 'photoKeys' | 'conditions'> & {
+  place?: Place;
+};
+
+interface EntryActions {
+  log: (entry: NewEntry) => void;
+  retract: (activityId: string) => void;
+}
+
+export function useEntryActions(dog: Pick<Dog, 'id' | 'name'>): EntryActions {
+  const { t } = useTranslation();
+  const about = { dogId: dog.id, dogName: dog.name };
+
+  function retract(activityId: string): void {
+    discardFromOutbox(activityId);
+    // Sent even for an entry that looks unsent: it may be on its way, or its reply lost.
+    post({ ...about, kind: 'retraction', body: { clientId: newId(), activityId } });
+  }
+
+  function log({ place, ...entry }: NewEntry): void {
+    const body = {
+      ...entry,
+      ...(place && pinOf(place)),
+      clientId: newId(),
+      at: new Date().toISOString(),
+    };
+    postWithThanks(
+      { ...about, kind: 'activity', body, barangay: place?.barangay },
+      {
+        message: t(`activity.logged.${entry.type}`),
+        action: { label: t('common.undo'), onPress: () => retract(body.clientId) },
+      },
+    );
+  }
+
+  return { log, retract };
+}
+
+export function useNoteEdit({ id, dogId }: Entry): UseMutationResult<void, Error, string | null> {
+  return useMutation({
+    mutationFn: (note) => editNote(id, note),
+    onSuccess: () => refreshDog(dogId),
+  });
+}

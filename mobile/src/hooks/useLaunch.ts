@@ -1,0 +1,33 @@
+import interBold from '@assets/fonts/Inter-Bold.ttf';
+import interRegular from '@assets/fonts/Inter-Regular.ttf';
+import montserratBold from '@assets/fonts/Montserrat-Bold.ttf';
+import type { QueryClient } from '@tanstack/react-query';
+import { loadAsync } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { fonts } from '@/design/tokens';
+import { replies, restoreReplies } from '@/services/cache/client';
+import { recoverCameraPhoto } from '@/services/devicePhotos';
+import { deviceStoresLoaded } from '@/stores/deviceStore';
+
+import { applyLanguage } from './useLanguage';
+
+async function prepare(): Promise<void> {
+  const fontsLoaded = loadAsync({
+    [fonts.regular]: interRegular,
+    [fonts.bold]: interBold,
+    [fonts.display]: montserratBold,
+  }).catch(console.warn);
+  // A browser redraws its text when a font arrives; a phone must have it first.
+  await Promise.all([deviceStoresLoaded(), restoreReplies(), Platform.OS !== 'web' && fontsLoaded]);
+  applyLanguage();
+  await recoverCameraPhoto().catch(console.warn);
+}
+
+/** Reads what is saved on the device, with no wait for the network, and then gives the cache. */
+export function useLaunch(): QueryClient | null {
+  const [ready, setReady] = useState(false);
+  useEffect(() => void prepare().then(() => setReady(true)), []);
+  return ready ? replies : null;
+}

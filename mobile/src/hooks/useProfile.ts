@@ -1,0 +1,55 @@
+import type { Profile } from '@kapitaso/contract/dogs';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+
+import { isRefusal } from '@/domain/failures';
+import type { OutboxItemOf } from '@/domain/outbox/items';
+import { dogWithPending, pendingProfile, type MaybePending } from '@/domain/outbox/pending';
+import { profileQuery, refreshDog } from '@/services/cache/dogs';
+import { useOutboxItems, useOutboxStore } from '@/stores/outbox';
+
+import { useCoalesced } from './useCoalesced';
+import { useLiveEvents } from './useLiveEvents';
+
+const EVENT_BURST_MS = 200;
+
+/** The dog's own tag or report, while that is still in the outbox. */
+export function useUnsentDog(dogId: string): OutboxItemOf<'dog'> | undefined {
+  return useOutboxStore(({ items }) =>
+    items.filter((item) => item.kind === 'dog').find(({ id }) => id === dogId),
+  );
+}
+
+interface ProfileState {
+  dog: MaybePending<Profile> | undefined;
+  /** Hidden, withdrawn, or never there. */
+  gone: boolean;
+  query: UseQueryResult<Profile>;
+}
+
+/** A dog with its pending changes. Every query under `keys.dog` stays live while this is used. */
+export function useProfile(dogId: string): ProfileState {
+  const outbox = useOutboxItems();
+  const unsent = useUnsentDog(dogId);
+  // Coming back into view refetches it, for no events are heard behind another screen.
+  const focused = useIsFocused();
+  const query = useQuery({ ...profileQuery(dogId), enabled: !unsent && focused });
+
+  const soon = useCoalesced(EVENT_BURST_MS);
+  useLiveEvents({ dogIds: query.data ? [query.data.id] : [] }, (event) => {
+    if (!unsent && (event.type === 'reconnected' || event.dogId === dogId))
+      soon(() => refreshDog(dogId));
+  });
+
+  const dog = useMemo(() => {
+    const known = unsent ? pendingProfile(unsent) : query.data;
+    return known && dogWithPending(known, outbox);
+  }, [unsent, query.data, outbox]);
+
+  return {
+    dog,
+    gone: isRefusal(query.error, 'notFound') || isRefusal(query.error, 'invalid'),
+    query,
+  };
+}

@@ -1,0 +1,26 @@
+import { MINUTE_MS } from '@kapitaso/contract/limits';
+import { useMemo, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { timeWords, type TimeWords } from '@/i18n/timeWords';
+
+const TICK_MS = MINUTE_MS / 2;
+
+function subscribe(onTick: () => void): () => void {
+  const timer = setInterval(onTick, TICK_MS);
+  return () => clearInterval(timer);
+}
+
+const currentTick = (): number => Math.ceil(Date.now() / TICK_MS);
+
+/** The time, to within half a minute, kept current. */
+export function useNow(): Date {
+  const tick = useSyncExternalStore(subscribe, currentTick);
+  return useMemo(() => new Date(tick * TICK_MS - 1), [tick]);
+}
+
+export function useTimeWords(): TimeWords {
+  const { t } = useTranslation();
+  const now = useNow();
+  return useMemo(() => timeWords(t, now), [t, now]);
+}

@@ -1,0 +1,57 @@
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+
+import { entriesWithPending } from '@/domain/outbox/pending';
+import { itemsOf, paging } from '@/domain/pages';
+import {
+  FILTER_TYPES,
+  toTimeline,
+  type FeedingRun,
+  type TimelineFilter,
+  type TimelineRow,
+} from '@/domain/timeline';
+import { fetchActivity } from '@/services/activity';
+import { refreshDog } from '@/services/cache/dogs';
+import { keys } from '@/services/cache/keys';
+import { useOutboxItems } from '@/stores/outbox';
+
+import { useUnsentDog } from './useProfile';
+
+interface Timeline {
+  rows: TimelineRow[];
+  query: UseInfiniteQueryResult;
+  unfold: (run: FeedingRun) => void;
+  refresh: () => Promise<void>;
+}
+
+export function useTimeline(dogId: string, filter: TimelineFilter): Timeline {
+  const types = FILTER_TYPES[filter];
+  const query = useInfiniteQuery({
+    queryKey: keys.activity(dogId, filter),
+    queryFn: ({ pageParam }) => fetchActivity(dogId, types, pageParam),
+    enabled: !useUnsentDog(dogId),
+    ...paging,
+  });
+  const outbox = useOutboxItems();
+  const [unfolded, setUnfolded] = useState(new Set<string>());
+
+  const rows = useMemo(() => {
+    const entries = entriesWithPending(
+      dogId,
+      itemsOf(query.data, ({ id }) => id),
+      outbox,
+    );
+    return toTimeline(
+      entries.filter(({ type }) => types?.includes(type) ?? true),
+      unfolded,
+    );
+  }, [dogId, query.data, outbox, types, unfolded]);
+
+  return {
+    rows,
+    query,
+    refresh: async () => (query.isEnabled ? refreshDog(dogId) : undefined),
+    unfold: ({ entries }) =>
+      setUnfolded((ids) => new Set([...ids, ...entries.map(({ id }) => id)])),
+  };
+}
