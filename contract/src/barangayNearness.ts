@@ -1,4 +1,4 @@
-import data from '../data/townPoints.json';
+import data from '../data/townPoints.json' with { type: 'json' };
 import { METRES_PER_DEGREE, type Point } from './geo';
 
 /** How unlikely each barangay of a town is to hold a point. Lower is likelier. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import townPoints from '../data/townPoints.json';
+import townPoints from '../data/townPoints.json' with { type: 'json' };
 import { findBarangay, townLines } from './barangays';
 import { searchBarangays } from './barangaySearch';
 

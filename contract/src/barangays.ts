@@ -1,4 +1,4 @@
-import data from '../data/barangays.json';
+import data from '../data/barangays.json' with { type: 'json' };
 import type { Barangay } from './places';
 
 /** A city, a municipality or a district of Manila: the first 7 digits of a barangay's code. */

@@ -1,4 +1,4 @@
-import waters from '../data/waters.json';
+import waters from '../data/waters.json' with { type: 'json' };
 import { bboxHolds, ringHolds, type Bbox, type Point } from './geo';
 
 /** The one inhabited island that the outline of the country's waters leaves out. */

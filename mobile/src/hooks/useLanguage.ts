@@ -2,19 +2,22 @@ import type { Language } from '@kapitaso/contract/vocabulary';
 
 import { i18n } from '@/i18n/setup';
 import { declareLanguage, deviceLanguage } from '@/platform/language';
-import { prefer, usePreferences } from '@/stores/preferences';
+import { usePreferences } from '@/stores/preferences';
 
-export function applyLanguage(): void {
-  const language = usePreferences.getState().language ?? deviceLanguage();
+function speak(chosen: Language | null): void {
+  const language = chosen ?? deviceLanguage();
   void i18n.changeLanguage(language);
   declareLanguage(language);
 }
 
-function chooseLanguage(language: Language): void {
-  prefer({ language });
-  applyLanguage();
+/** Puts the strings in the preferred language, now and whenever that changes. */
+export function followLanguage(): void {
+  speak(usePreferences.getState().language);
+  usePreferences.subscribe(
+    (now, before) => now.language !== before.language && speak(now.language),
+  );
 }
 
-export function useLanguage(): [Language, (language: Language) => void] {
-  return [usePreferences(({ language }) => language) ?? deviceLanguage(), chooseLanguage];
+export function useLanguage(): Language {
+  return usePreferences(({ language }) => language) ?? deviceLanguage();
 }

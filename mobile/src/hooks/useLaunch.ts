@@ -11,7 +11,7 @@ import { replies, restoreReplies } from '@/services/cache/client';
 import { recoverCameraPhoto } from '@/services/devicePhotos';
 import { deviceStoresLoaded } from '@/stores/deviceStore';
 
-import { applyLanguage } from './useLanguage';
+import { followLanguage } from './useLanguage';
 
 async function prepare(): Promise<void> {
   const fontsLoaded = loadAsync({
@@ -21,7 +21,7 @@ async function prepare(): Promise<void> {
   }).catch(console.warn);
   // A browser redraws its text when a font arrives; a phone must have it first.
   await Promise.all([deviceStoresLoaded(), restoreReplies(), Platform.OS !== 'web' && fontsLoaded]);
-  applyLanguage();
+  followLanguage();
   await recoverCameraPhoto().catch(console.warn);
 }
 

@@ -17,6 +17,7 @@ import { corner, size, space } from '@/design/tokens';
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePublicUrl } from '@/hooks/useServerInfo';
 import { openOutside } from '@/platform/links';
+import { prefer } from '@/stores/preferences';
 
 import { SLIDES, WelcomeSlide } from './WelcomeSlide';
 
@@ -31,7 +32,7 @@ export function Welcome({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const publicUrl = usePublicUrl();
-  const [language, chooseLanguage] = useLanguage();
+  const language = useLanguage();
   const [shown, setShown] = useState(0);
   const otherLanguage = language === 'en' ? 'fil' : 'en';
 
@@ -45,7 +46,7 @@ export function Welcome({
         <Chip
           label={t(`common.languages.${otherLanguage}`)}
           leading={<Icon name="globe-outline" size={size.smallIcon} colour="primary" />}
-          onPress={() => chooseLanguage(otherLanguage)}
+          onPress={() => prefer({ language: otherLanguage })}
         />
       </Row>
       <Row role="tablist" style={styles.inset}>
