@@ -13,12 +13,16 @@ import { statusRoutes } from './http/statusRoutes';
 import { serveWebApp } from './http/webApp';
 import { createJobRunner, type JobRunner } from './jobs/runner';
 import { JOBS, type JobName } from './jobs/schedule';
+import { mapRoutes } from './map/routes';
 import { mediaRoutes } from './media/routes';
+import { memorialRoutes } from './memorials/routes';
 import { missingPetRoutes } from './missing/routes';
+import { moderationRoutes } from './moderation/routes';
 import { notificationRoutes } from './notifications/routes';
 import { placeRoutes } from './places/routes';
 import { pollRoutes } from './polls/routes';
 import { createBroadcaster } from './realtime/broadcasts';
+import { realtimeRoutes } from './realtime/routes';
 
 /** Each runs in a scope of its own, so a plugin that one registers reaches no other. */
 const FEATURES: ((app: Api, ctx: Context) => void | Promise<void>)[] = [
@@ -33,6 +37,10 @@ const FEATURES: ((app: Api, ctx: Context) => void | Promise<void>)[] = [
   missingPetRoutes,
   pollRoutes,
   followRoutes,
+  mapRoutes,
+  memorialRoutes,
+  moderationRoutes,
+  realtimeRoutes,
 ];
 
 export interface ServerParts extends Adapters, HttpOptions {
@@ -67,6 +75,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     db: database,
     log: app.log,
     callers: createCallers(database, listener),
+    listener,
     broadcast: broadcaster.send,
     nudge: (job) => jobs.nudge(job),
   };

@@ -5,6 +5,7 @@ import type { ServerInfo } from '@kapitaso/contract/serverInfo';
 import type { Callers } from './accounts/callers';
 import type { Clock } from './clock';
 import type { Db } from './db/database';
+import type { Listener } from './db/listener';
 import type { JobName } from './jobs/schedule';
 import type { Limits } from './limits';
 import type { Mailer } from './mail/mailer';
@@ -28,6 +29,7 @@ export interface Context extends Adapters {
   db: Db;
   log: FastifyBaseLogger;
   callers: Callers;
+  listener: Listener;
   broadcast(broadcast: Broadcast): void;
   /** Runs a job now, where waiting for its next turn would be felt. */
   nudge(job: JobName): void;

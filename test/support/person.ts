@@ -100,7 +100,8 @@ export class Person {
 
   async newStray(fields: Fields = {}) {
     const photoKeys = fields.photoKeys ?? [await this.upload()];
-    return { clientId: randomUUID(), photoKeys, ...freshPlace(), ...fields };
+    const place = fields.lat && fields.barangayCode ? {} : freshPlace();
+    return { clientId: randomUUID(), photoKeys, ...place, ...fields };
   }
 
   async newMissingPet(fields: Fields = {}) {

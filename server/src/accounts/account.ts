@@ -1,10 +1,15 @@
 import type { Account, AccountChange } from '@kapitaso/contract/accounts';
 
-import type { Context } from '../context';
+import { transact, type Context } from '../context';
+import { discardUploadsOf } from '../media/queries';
+import { withdrawOpenReports } from '../missing/reports';
 import { barangayOf, requireBarangay } from '../places/barangays';
+import { selectDogsBeingNamedBy } from '../polls/queries';
+import { announceDog } from '../realtime/announce';
 import { Refusal } from '../refusal';
 import { refreshCaller, type Caller } from './callers';
-import { selectAccount, updateAccount } from './queries';
+import { deleteUser, lockUser, selectAccount, updateAccount } from './queries';
+import { deleteLinksOfUser } from './signInQueries';
 
 export async function readAccount(ctx: Context, caller: Caller): Promise<Account> {
   const account = await selectAccount(ctx.db, caller.id);
@@ -21,4 +26,17 @@ export async function changeAccount(
   await updateAccount(ctx.db, caller.id, change);
   refreshCaller(ctx, caller.id);
   return readAccount(ctx, caller);
+}
+
+/** Foreign keys delete what was only theirs, and leave their public posts with no author. */
+export function deleteAccount(ctx: Context, caller: Caller): Promise<void> {
+  return transact(ctx, async (tx) => {
+    await lockUser(tx.db, caller.id);
+    await withdrawOpenReports(tx, caller);
+    await discardUploadsOf(tx.db, caller.id);
+    await deleteLinksOfUser(tx.db, caller.id);
+    for (const dog of await selectDogsBeingNamedBy(tx.db, caller.id)) await announceDog(tx, dog);
+    await deleteUser(tx.db, caller.id);
+    refreshCaller(tx, caller.id);
+  });
 }

@@ -27,9 +27,10 @@ export async function upsertModerator(db: Db, email: string, now: Date): Promise
     on conflict (email) do update set role = 'moderator', banned_at = null`);
 }
 
-/** Holds back every other write by this user until the transaction ends. False if they are gone. */
-export async function lockUser(db: Db, userId: string): Promise<boolean> {
-  return Boolean(await db.first(sql`select 1 from users where id = ${userId} for update`));
+/** Holds back every other write by this user until the transaction ends. */
+export function lockUser(tx: Db, userId: string): Promise<{ isAnonymous: boolean } | undefined> {
+  return tx.first(sql`
+    select email is null as "isAnonymous" from users where id = ${userId} for update`);
 }
 
 export async function deleteUser(db: Db, userId: string): Promise<void> {

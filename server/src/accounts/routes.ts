@@ -8,7 +8,7 @@ import {
 import type { Context } from '../context';
 import { callerOf } from '../http/access';
 import { NO_CONTENT, type Api } from '../http/api';
-import { changeAccount, readAccount } from './account';
+import { changeAccount, deleteAccount, readAccount } from './account';
 import { endSession, registerDevice, startAnonymousSession } from './sessions';
 
 export function accountRoutes(app: Api, ctx: Context): void {
@@ -38,6 +38,15 @@ export function accountRoutes(app: Api, ctx: Context): void {
       response: { 200: accountSchema },
     },
     handler: (request) => changeAccount(ctx, callerOf(request), request.body),
+  });
+
+  app.delete('/account', {
+    config: { access: 'session' },
+    schema: {
+      summary: 'Delete the account. Its public posts stay, with no author',
+      response: NO_CONTENT,
+    },
+    handler: (request) => deleteAccount(ctx, callerOf(request)),
   });
 
   app.put('/account/push-token', {

@@ -9,7 +9,7 @@ import { attempt, LEASE_MS } from '../jobs/retries';
 import { Refusal } from '../refusal';
 import { refreshCaller, type Caller } from './callers';
 import { mergeUsers } from './mergeQueries';
-import { deleteSession, insertUser, movePushToken, selectAccount } from './queries';
+import { deleteSession, insertUser, lockUser, movePushToken, selectAccount } from './queries';
 import { drawCode, drawToken, hashSecret } from './secrets';
 import { startSession } from './sessions';
 import { signInMail } from './signInMail';
@@ -92,7 +92,7 @@ async function enterAccount(
   link: links.SignInLink,
 ): Promise<string> {
   await takeTurnsOnAddress(tx, link.email);
-  const isAnonymous = presenter && (await links.lockAnonymousUser(tx.db, presenter.id));
+  const isAnonymous = presenter && (await lockUser(tx.db, presenter.id))?.isAnonymous;
   const account = await links.selectUserByEmail(tx.db, link.email);
 
   if (account) {

@@ -104,13 +104,6 @@ export function selectUserByEmail(db: Db, email: string): Promise<{ id: string }
   return db.first(sql`select id from users where email = ${email}`);
 }
 
-/** Holds back the user's other writes. False if they have signed in or gone meanwhile. */
-export async function lockAnonymousUser(tx: Db, userId: string): Promise<boolean> {
-  const user = await tx.first(sql`
-    select 1 from users where id = ${userId} and email is null for update`);
-  return user !== undefined;
-}
-
 export async function setAddress(
   db: Db,
   userId: string,

@@ -18,6 +18,11 @@ export function requireSubstance({ type, note, photoKeys, conditions, lat }: Ent
   }
 }
 
+/** "Safe with me" is between the finder and the owner. */
+export function canSee(viewer: Caller, entry: EntryRow, dog: DogState): boolean {
+  return !entry.withMe || [entry.createdBy, dog.createdBy].includes(viewer.id);
+}
+
 async function findEntry(ctx: Context, id: string): Promise<EntryRow> {
   const entry = await selectEntry(ctx.db, id);
   if (!entry) throw new Refusal('notFound');
@@ -34,9 +39,7 @@ export async function changeEntry<Result>(
   const { dogId } = await findEntry(ctx, id);
   return withLockedDog(ctx, dogId, async (tx, dog) => {
     const entry = await findEntry(tx, id);
-    if (entry.withMe && ![entry.createdBy, dog.createdBy].includes(caller.id)) {
-      throw new Refusal('notFound');
-    }
+    if (!canSee(caller, entry, dog)) throw new Refusal('notFound');
     const result = await change(tx, entry, requireVisible(dog));
     if (!entry.withMe) await announceDog(tx, dog);
     return result;

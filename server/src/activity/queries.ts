@@ -185,3 +185,14 @@ export async function emptyLaterEntries(db: Db, dogId: string, now: Date): Promi
     update activities set ${EMPTIED}, changed_at = ${now}
     where dog_id = ${dogId} and id <> dog_id and not deleted`);
 }
+
+export async function emptyEntriesOfType(
+  db: Db,
+  dogId: string,
+  type: ActivityType,
+  now: Date,
+): Promise<void> {
+  await db.run(sql`
+    update activities set ${EMPTIED}, changed_at = ${now}
+    where dog_id = ${dogId} and type = ${type} and not deleted`);
+}

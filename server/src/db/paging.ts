@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Page } from '@kapitaso/contract/fields';
+import { idField, type Page } from '@kapitaso/contract/fields';
 import { PAGE_SIZE } from '@kapitaso/contract/limits';
 
 import { Refusal } from '../refusal';
@@ -17,6 +17,9 @@ export const numberPart = z
 
 /** The cursor of a list that is in order of arrival. */
 export const seqCursor = z.tuple([numberPart]).transform(([seq]) => seq);
+
+/** The cursor of a list of dogs in order of some time. */
+export const timeCursor = z.tuple([instantPart, idField]).transform(([at, id]) => ({ at, id }));
 
 export function readCursor<Cursor>(
   schema: z.ZodType<Cursor>,

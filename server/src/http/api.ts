@@ -3,6 +3,7 @@ import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import websocket from '@fastify/websocket';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -32,6 +33,7 @@ export interface HttpOptions extends LogOptions {
 export const NO_CONTENT = { 204: z.void() };
 
 const LARGEST_BODY_BYTES = 64 * 1024;
+const LARGEST_SOCKET_MESSAGE_BYTES = 8 * 1024;
 
 function checkWithZod(app: Api): void {
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
@@ -93,6 +95,12 @@ export async function createApi(site: ServerInfo, options: HttpOptions): Promise
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new Refusal('notFound'), request, reply));
 
+  await app.register(websocket, {
+    options: { maxPayload: LARGEST_SOCKET_MESSAGE_BYTES },
+    errorHandler: (error, _socket, { log }) => log.info({ err: error }, 'A socket was broken off'),
+    // A phone with no signal would hold up a shutdown that waited for its goodbye.
+    preClose: async () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
+  });
   await app.register(helmet, securityHeaders(site));
   // Any origin may call: a token travels in a header, so no browser sends one unasked.
   await app.register(cors, {

@@ -2,12 +2,14 @@ import { MINUTE_MS, SECOND_MS } from '@kapitaso/contract/limits';
 
 import { mailSignInLinks, sweepSignInLinks } from '../accounts/signIn';
 import { alertFollowers } from '../follows/following';
+import { foldMapChanges } from '../map/queries';
 import { sweepPhotos } from '../media/photos';
 import { deliverAlerts } from '../notifications/delivery';
 import { closeDuePolls } from '../polls/lifecycle';
 import type { Job } from './runner';
 
 export type JobName =
+  | 'foldMapChanges'
   | 'closePolls'
   | 'alertFollowers'
   | 'pushAlerts'
@@ -18,6 +20,7 @@ export type JobName =
 
 /** A job comes after those that make work for it. */
 export const JOBS: Record<JobName, Job> = {
+  foldMapChanges: { everyMs: SECOND_MS, run: ({ db }) => foldMapChanges(db) },
   closePolls: { everyMs: 2 * SECOND_MS, run: closeDuePolls },
   alertFollowers: { everyMs: SECOND_MS / 2, run: alertFollowers },
   pushAlerts: { everyMs: 2 * SECOND_MS, run: (ctx) => deliverAlerts(ctx, 'push') },

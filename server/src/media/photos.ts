@@ -16,6 +16,7 @@ import {
   insertUses,
   selectAudience,
   selectDiscarded,
+  stripPhoto,
   type PhotoHolder,
 } from './queries';
 
@@ -69,6 +70,11 @@ export async function detachPhotos(
   if (keys.length === 0) return;
   await deleteUses(tx.db, holder, keys);
   await discard(tx, keys);
+}
+
+export async function removePhotoFromDog(tx: Context, dogId: string, key: string): Promise<void> {
+  await stripPhoto(tx.db, dogId, key);
+  await discard(tx, [key]);
 }
 
 export async function detachAllPhotos(tx: Context, dogId: string): Promise<void> {

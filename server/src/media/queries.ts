@@ -95,3 +95,28 @@ export function selectDiscarded(db: Db): Promise<string[]> {
 export async function deletePhotos(db: Db, keys: string[]): Promise<void> {
   await db.run(sql`delete from photos where key = any(${keys})`);
 }
+
+/** The uploader of a photo on this dog, if the viewer can see it there. */
+export function selectPhotoOnDog(
+  db: Db,
+  dogId: string,
+  key: string,
+  viewerId: string,
+): Promise<{ createdBy: string | null } | undefined> {
+  return db.first(sql`
+    select p.created_by as "createdBy"
+    from photos p join photo_uses u using (key) join dogs d on d.id = u.dog_id
+    left join activities a on a.id = u.activity_id
+    where key = ${key} and d.id = ${dogId}
+      and (a.with_me is not true or ${viewerId} in (d.created_by, a.created_by))`);
+}
+
+/** Takes a photo off a dog's profile, and off each of its entries. */
+export async function stripPhoto(tx: Db, dogId: string, key: string): Promise<void> {
+  await tx.run(sql`
+    update dogs set photo_keys = array_remove(photo_keys, ${key}) where id = ${dogId}`);
+  await tx.run(sql`
+    with uses as (delete from photo_uses where key = ${key} and dog_id = ${dogId} returning *)
+    update activities set photo_keys = array_remove(photo_keys, ${key})
+    where id in (select activity_id from uses)`);
+}

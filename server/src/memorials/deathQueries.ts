@@ -65,3 +65,8 @@ export async function setDeathReportsAside(
     set state = case r.created_by when d.created_by then 'undone' else ${state} end
     from dogs d where d.id = r.dog_id and r.dog_id = ${dogId} and r.state = 'standing'`);
 }
+
+/** Once told on the memorial, a story lives only there, where its author can change or delete it. */
+export async function clearToldStories(db: Db, dogId: string): Promise<void> {
+  await db.run(sql`update death_reports set story = '' where dog_id = ${dogId}`);
+}

@@ -25,6 +25,7 @@ describe('the profanity list', () => {
     'Bantay 2',
     'Tanggol',
     'Kiko',
+    'Boo Boo',
     'Puto Bumbong',
   ])('passes %s', (name) => {
     expect(isProfane(name)).toBe(false);

@@ -11,11 +11,13 @@ const english = new RegExpMatcher({ ...englishDataset.build(), ...englishRecomme
 const BEFORE_A_STEM = /^(mother|bull|dumb|jack|dip)?$/;
 const AFTER_A_STEM = /^(e?s|e?d|e?rs?|ing?|t?y|ots?|head|face|hole)?$/;
 
-// Desserts and breeds that dogs are named after, though the lists would catch them.
-const INNOCENT = /\b(leche flan|dulce de leche|cocker)\b/g;
+// Foods and breeds that dogs are named after, though the lists would catch them.
+const INNOCENT = /\b(leche flan|dulce de leche|cumin|cocker)\b/g;
 
-const unstretched = (text: string): string => text.replace(/(.)\1+/g, '$1');
-const FILIPINO_PHRASES = filipino.array.map((phrase) => unstretched(phrase.replace(/\W/g, '')));
+// A doubled letter may be spelling, as in Booboo; a tripled one is emphasis.
+const unstretched = (word: string): string => word.replace(/(.)\1{2,}/g, '$1');
+
+const FILIPINO_PHRASES = filipino.array.map((phrase) => phrase.replace(/\W/g, ''));
 
 const LOOK_ALIKE_LETTERS: Record<string, string> = {
   0: 'o',
@@ -28,7 +30,7 @@ const LOOK_ALIKE_LETTERS: Record<string, string> = {
 
 function isEnglishProfanity(word: string): boolean {
   return english.getAllMatches(word).some(({ startIndex, endIndex }) => {
-    const rest = unstretched(word.slice(endIndex)).slice(1);
+    const rest = word.slice(endIndex).replace(/^(.)\1*/, '');
     return BEFORE_A_STEM.test(word.slice(0, startIndex)) && AFTER_A_STEM.test(rest);
   });
 }

@@ -3,6 +3,7 @@ import { foldText } from '@kapitaso/contract/text';
 
 import { inUtc } from '../clock';
 import { sql, type Db, type Sql } from '../db/database';
+import { PLACE_COLUMNS, type DogPlace } from '../dogs/queries';
 
 export interface PollResult {
   name: string;
@@ -105,4 +106,12 @@ export async function recordResult(tx: Db, dogId: string, result: PollResult): P
   await tx.run(sql`
     update dogs set name = ${result.name}, search_name = ${foldText(result.name)}, name_locked = true
     where id = ${dogId}`);
+}
+
+export function selectDogsBeingNamedBy(db: Db, userId: string): Promise<DogPlace[]> {
+  return db.all(sql`
+    select ${PLACE_COLUMNS} from dogs where id = any(array(
+      select dog_id from votes join polls on polls.id = poll_id
+      where user_id = ${userId} and ${IS_RUNNING}
+    ))`);
 }
