@@ -1,14 +1,20 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { palettes, type Mood, type Palette } from './tokens';
 
 /** Wrap a screen in `<MoodContext value="alaala">` and the whole kit takes Alaala's colours. */
 export const MoodContext = createContext<Mood>('everyday');
 
+// One listener for the whole app. In browsers `useColorScheme` adds one at every render.
+const useIsDark = create<boolean>((set) => {
+  Appearance.addChangeListener(({ colorScheme }) => set(colorScheme === 'dark'));
+  return Appearance.getColorScheme() === 'dark';
+});
+
 export function usePalette(): Palette {
-  const scheme = useColorScheme();
-  return palettes[use(MoodContext)][scheme === 'dark' ? 'dark' : 'light'];
+  return palettes[use(MoodContext)][useIsDark() ? 'dark' : 'light'];
 }
 
 /** Makes a hook that gives a style sheet in the current colours, built once for each palette. */

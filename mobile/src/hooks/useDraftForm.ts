@@ -25,7 +25,8 @@ function translatedResolver<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
 ): Resolver<Input, unknown, Output> {
   return (values) => {
-    const result = schema.safeParse(values);
+    // The browser app's content security policy forbids the code that zod would generate.
+    const result = schema.safeParse(values, { jitless: true });
     if (result.success) return { values: result.data, errors: {} };
     const errors = result.error.issues.map((issue) => [
       issue.path[0],

@@ -8,7 +8,7 @@ export function SwipeDown({ onMove, onRelease, children }: SwipeDownProps): Reac
   const start = useRef(0);
   return (
     <div
-      style={{ touchAction: 'none' }}
+      style={{ display: 'flex', flexDirection: 'column', touchAction: 'none' }}
       onTouchStart={(event) => (start.current = heightOf(event))}
       onTouchMove={(event) => onMove(heightOf(event) - start.current)}
       onTouchEnd={(event) => onRelease(heightOf(event) - start.current)}

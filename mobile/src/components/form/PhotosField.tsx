@@ -57,12 +57,12 @@ export function PhotosField<Values extends FieldValues, Output>({
     >
       <Row wrap>
         {photos.map((photo, index) => (
-          <View key={photo}>
+          <View key={photo} style={styles.tile}>
             <Photo
               photo={photo}
               size="thumb"
               label={t('photos.numbered', { number: index + 1, total: photos.length })}
-              style={styles.tile}
+              style={styles.photo}
             />
             <Touchable
               aria-label={t('photos.remove', { number: index + 1 })}
@@ -87,7 +87,7 @@ export function PhotosField<Values extends FieldValues, Output>({
             <Touchable
               key={source}
               onPress={() => add(source)}
-              style={[styles.tile, styles.vacant, photos.length === 0 && { flexGrow: 1 }]}
+              style={[styles.tile, styles.vacant, photos.length === 0 && styles.wide]}
             >
               <Icon name={SOURCE_ICONS[source]} size={24} colour="primary" />
               <Text variant="badge" colour="primary">
@@ -101,7 +101,15 @@ export function PhotosField<Values extends FieldValues, Output>({
 }
 
 const useStyles = themedStyles((colours) => ({
-  tile: { width: size.photoTile, height: size.photoTile, borderRadius: corner.tile },
+  // Four fit in a row on the narrowest phone.
+  tile: {
+    width: '23%',
+    maxWidth: size.photoTile,
+    height: size.photoTile,
+    borderRadius: corner.tile,
+  },
+  wide: { flexGrow: 1, maxWidth: '100%' },
+  photo: { flex: 1, borderRadius: corner.tile },
   vacant: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -41,7 +41,11 @@ export function ProfileHero({ dog, height }: { dog: Profile; height: number }): 
           </Touchable>
         ))}
       />
-      <LinearGradient colors={[brand.clear, brand.scrim, brand.photoShade]} style={styles.foot}>
+      <LinearGradient
+        colors={[brand.clear, brand.scrim, brand.photoShade]}
+        locations={[0, 0.6, 1]}
+        style={styles.foot}
+      >
         <Text role="heading" variant={dog.name ? 'title' : 'heading'} colour="onPhoto">
           {dog.name ?? t('dog.unnamedVote')}
         </Text>
@@ -80,7 +84,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     gap: space.sm,
     padding: space.lg,
-    paddingTop: space.xxl,
+    paddingTop: 2 * space.xxl,
     pointerEvents: 'none',
   },
 });

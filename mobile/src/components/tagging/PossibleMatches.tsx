@@ -1,7 +1,6 @@
 import type { NearbyDog } from '@kapitaso/contract/dogs';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DogRow } from '@/components/dog/DogRow';
@@ -9,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import type { Place } from '@/domain/formFields';
 import type { TagDraft } from '@/domain/tagForm';
-import { usePossibleMatches } from '@/hooks/useTagging';
 import { distanceText } from '@/i18n/placeWords';
 
 import { SameDogSheet } from './SameDogSheet';
@@ -25,21 +24,21 @@ const GROUPS = [
   { kind: 'stray', tone: 'accent', title: 'tagging.nearby', text: 'tagging.nearbyBody' },
 ] as const;
 
-interface PossibleMatchesProps<Output> {
-  control: Control<TagDraft, unknown, Output>;
+interface PossibleMatchesProps {
+  matches: NearbyDog[];
+  place: Place;
   readDraft: () => TagDraft;
   onMerged: (dogId: string) => void;
 }
 
 /** The duplicate check. It only ever warns: the form can be sent whatever it shows. */
-export function PossibleMatches<Output>({
-  control,
+export function PossibleMatches({
+  matches,
+  place,
   readDraft,
   onMerged,
-}: PossibleMatchesProps<Output>): ReactElement {
+}: PossibleMatchesProps): ReactElement {
   const { t } = useTranslation();
-  const [place, colours] = useWatch({ control, name: ['place', 'colours'] });
-  const matches = usePossibleMatches(place, colours ?? []);
   const [same, setSame] = useState<NearbyDog | null>(null);
 
   return (
@@ -74,7 +73,7 @@ export function PossibleMatches<Output>({
           </Column>
         ),
       )}
-      {same && place && (
+      {same && (
         <SameDogSheet
           dog={same}
           draft={readDraft()}

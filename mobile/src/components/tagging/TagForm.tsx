@@ -1,5 +1,6 @@
 import { PHOTO_LIMITS } from '@kapitaso/contract/limits';
 import { useRef, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
@@ -18,9 +19,11 @@ import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
+import { Column } from '@/components/ui/Stack';
+import { space } from '@/design/tokens';
 import { BLANK_TAG, TAG_DRAFT, tagFormSchema } from '@/domain/tagForm';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useTagStray } from '@/hooks/useTagging';
+import { usePossibleMatches, useTagStray } from '@/hooks/useTagging';
 
 import { PossibleMatches } from './PossibleMatches';
 
@@ -33,6 +36,9 @@ export function TagForm({ onDone }: { onDone: (dogId: string) => void }): ReactE
     BLANK_TAG,
   );
   const tagStray = useTagStray();
+  const [place, colours] = useWatch({ control, name: ['place', 'colours'] });
+  const matches = usePossibleMatches(place, colours ?? []);
+  const matchesTop = useRef(0);
   const [startingOver, setStartingOver] = useState(false);
 
   const submit = (): Promise<unknown> =>
@@ -59,7 +65,21 @@ export function TagForm({ onDone }: { onDone: (dogId: string) => void }): ReactE
           onPress={() => setStartingOver(true)}
         />
       }
-      footer={<Button look="accent" icon="paw" label={t('tagging.submit')} onPress={submit} />}
+      footer={
+        <>
+          {/* On a small phone the matches themselves are below the fold. */}
+          {matches.length > 0 && (
+            <Button
+              small
+              look="secondary"
+              icon="search"
+              label={t('tagging.checkMatches', { count: matches.length })}
+              onPress={() => scroller.current?.scrollTo({ y: matchesTop.current - space.lg })}
+            />
+          )}
+          <Button look="accent" icon="paw" label={t('tagging.submit')} onPress={submit} />
+        </>
+      }
     >
       <PhotosField
         control={control}
@@ -70,14 +90,22 @@ export function TagForm({ onDone }: { onDone: (dogId: string) => void }): ReactE
       />
       <PlaceField control={control} name="place" />
       <ColoursField control={control} name="colours" />
-      <PossibleMatches
-        control={control}
-        readDraft={getValues}
-        onMerged={(dogId) => {
-          discardDraft();
-          onDone(dogId);
-        }}
-      />
+      {place && matches.length > 0 && (
+        <Column
+          gap="lg"
+          onLayout={({ nativeEvent }) => (matchesTop.current = nativeEvent.layout.y)}
+        >
+          <PossibleMatches
+            matches={matches}
+            place={place}
+            readDraft={getValues}
+            onMerged={(dogId) => {
+              discardDraft();
+              onDone(dogId);
+            }}
+          />
+        </Column>
+      )}
       <NoteField control={control} name="note" optional />
       <ConditionsField control={control} name="conditions" />
       <TextField

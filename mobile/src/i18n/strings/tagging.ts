@@ -21,6 +21,11 @@ export const tagging = {
     'Pilay ang kaliwang paa. Sa likod ng bakery natutulog.',
   ],
   tagged: ['Tagged. Salamat, neighbour!', 'Na-tag na. Salamat, kapitbahay!'],
+  checkMatches_one: ['Check 1 similar dog nearby', 'Silipin ang {{count}} kahawig sa malapit'],
+  checkMatches_other: [
+    'Check {{count}} similar dogs nearby',
+    'Silipin ang {{count}} kahawig sa malapit',
+  ],
   nearby: ['Already tagged nearby?', 'Na-tag na ba siya?'],
   nearbyBody: [
     'If it’s one of these, add to their profile. If not, just carry on.',
