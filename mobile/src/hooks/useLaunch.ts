@@ -10,6 +10,7 @@ import { fonts } from '@/design/tokens';
 import { replies, restoreReplies } from '@/services/cache/client';
 import { recoverCameraPhoto } from '@/services/devicePhotos';
 import { deviceStoresLoaded } from '@/stores/deviceStore';
+import '@/stores/private/pets';
 
 import { followLanguage } from './useLanguage';
 

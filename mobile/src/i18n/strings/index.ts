@@ -6,6 +6,7 @@ export { feed } from './feed';
 export { form } from './form';
 export { mapCanvas } from './mapCanvas';
 export { outbox } from './outbox';
+export { pets } from './pets';
 export { photos } from './photos';
 export { place } from './place';
 export { profile } from './profile';

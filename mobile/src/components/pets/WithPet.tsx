@@ -1,0 +1,31 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/frame/Screen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { PrivatePet } from '@/domain/pets';
+import { useOwnPet } from '@/stores/private/pets';
+
+interface WithPetProps {
+  /** Shown when the pet is not there. */
+  title: string;
+  children: (pet: PrivatePet) => ReactElement;
+}
+
+/** Finds the pet of a `/pets/[id]` route, or says why it cannot. */
+export function WithPet({ title, children }: WithPetProps): ReactElement {
+  const { t } = useTranslation();
+  const pet = useOwnPet(useLocalSearchParams<{ id: string }>().id);
+  if (pet) return children(pet);
+  return (
+    <Screen bare title={title} backTo="/pets">
+      <EmptyState
+        picture="pets"
+        title={t('pets.absentTitle')}
+        body={t('pets.absentBody')}
+        action={{ label: t('pets.toList'), onPress: () => router.dismissTo('/pets') }}
+      />
+    </Screen>
+  );
+}

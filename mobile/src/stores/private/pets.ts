@@ -1,0 +1,28 @@
+import type { PetDetails, PrivatePet } from '@/domain/pets';
+import { newId } from '@/platform/ids';
+import { createDeviceStore } from '@/stores/deviceStore';
+
+export const useOwnPetsStore = createDeviceStore<{ pets: PrivatePet[] }>({
+  name: 'pets',
+  version: 1,
+  initial: { pets: [] },
+});
+
+/** Oldest first, with those that have passed away. */
+export const useOwnPets = (): PrivatePet[] => useOwnPetsStore(({ pets }) => pets);
+
+export const useOwnPet = (id: string | undefined): PrivatePet | undefined =>
+  useOwnPetsStore(({ pets }) => pets.find((pet) => pet.id === id));
+
+export function addPet(details: PetDetails): PrivatePet {
+  const createdAt = new Date().toISOString();
+  const pet = { ...details, id: newId(), publicDogId: null, farewell: null, createdAt };
+  useOwnPetsStore.setState(({ pets }) => ({ pets: [...pets, pet] }));
+  return pet;
+}
+
+export function updatePet(id: string, change: Partial<PrivatePet>): void {
+  useOwnPetsStore.setState(({ pets }) => ({
+    pets: pets.map((pet) => (pet.id === id ? { ...pet, ...change } : pet)),
+  }));
+}
