@@ -1,23 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { sql } from '@kapitaso/server/db/database';
 
 import { Person } from '../support/person';
 import { freshPlace, streetAround } from '../support/places';
-import { startTestServer } from '../support/server';
 import { idsOf, openTown, times } from '../support/town';
 import { Watcher } from '../support/watcher';
 
-const { server, passerBy, member } = await openTown({ logLevel: 'error' });
-
-async function secondServer(limits = {}) {
-  const { databaseUrl, mediaDir } = server;
-  const other = await startTestServer({ databaseUrl, mediaDir, limits });
-  onTestFinished(other.stop);
-  return other;
-}
+const { server, passerBy, member, secondServer } = await openTown({ logLevel: 'error' });
 
 describe('live events', () => {
   it('reach those who watch the dog, its street or its barangay, and nobody else', async () => {
@@ -187,7 +179,7 @@ describe("a socket's limits", () => {
   });
 
   it('close it for too many messages, or too many sockets from one address', async () => {
-    const strict = await secondServer({ socketMessagesPerMinute: 3, ipSockets: 1 });
+    const strict = await secondServer({ limits: { socketMessagesPerMinute: 3, ipSockets: 1 } });
     const talker = await Watcher.connect(strict);
     expect(await (await Watcher.connect(strict)).closed).toBe(1013);
 

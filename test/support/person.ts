@@ -6,7 +6,7 @@ import type { Profile } from '@kapitaso/contract/dogs';
 
 import { signInNewAccount } from '../../dev/logins';
 import type { DevServer } from '../../dev/server';
-import { plainPhoto } from './photos';
+import { photoForm } from './photos';
 import { freshPlace } from './places';
 
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- tests assert on a reply's shape
@@ -20,8 +20,6 @@ export interface Reply {
 
 type Fields = Record<string, unknown>;
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-
-const smallPhoto = plainPhoto().toBuffer();
 
 /** Somebody using the API over HTTP. All but `send` throw unless the call succeeds. */
 export class Person {
@@ -93,9 +91,7 @@ export class Person {
   }
 
   async upload(photo?: Buffer): Promise<string> {
-    const form = new FormData();
-    form.set('photo', new Blob([photo ?? (await smallPhoto)], { type: 'image/jpeg' }), 'dog.jpg');
-    return (await this.post('/media', form)).key;
+    return (await this.post('/media', await photoForm(photo))).key;
   }
 
   async newStray(fields: Fields = {}) {

@@ -1,4 +1,4 @@
-import { afterAll } from 'vitest';
+import { afterAll, onTestFinished } from 'vitest';
 
 import type { Dog } from '@kapitaso/contract/dogs';
 
@@ -43,6 +43,23 @@ export async function openTown(options?: Partial<DevServerOptions>) {
       return Object.entries(lists).flatMap(([name, dogs]) =>
         idsOf(dogs).includes(dog.id) ? name : [],
       );
+    },
+    /** Every reply in which somebody with no token can learn of this dog. */
+    publicViewOf(dog: Dog) {
+      const paths = [
+        ...['', '/activities', '/photos'].map((part) => `/dogs/${dog.id}${part}`),
+        `/dogs?barangay=${dog.barangayCode}`,
+        `/dogs/nearby?lat=${dog.lat}&lng=${dog.lng}`,
+        `/map?bbox=${streetAround(dog)}`,
+      ];
+      return Promise.all(paths.map(nobody.get));
+    },
+    /** Another server on the same database, until the test ends. */
+    async secondServer(itsOptions?: Partial<DevServerOptions>) {
+      const { databaseUrl, mediaDir } = server;
+      const other = await startTestServer({ databaseUrl, mediaDir, ...itsOptions });
+      onTestFinished(other.stop);
+      return other;
     },
     /** What has been pushed to somebody, once everything due has gone out. */
     async pushesTo(person: Person) {
