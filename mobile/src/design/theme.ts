@@ -8,7 +8,7 @@ import { palettes, type Mood, type Palette } from './tokens';
 export const MoodContext = createContext<Mood>('everyday');
 
 // One listener for the whole app. In browsers `useColorScheme` adds one at every render.
-const useIsDark = create<boolean>((set) => {
+export const useIsDark = create<boolean>((set) => {
   Appearance.addChangeListener(({ colorScheme }) => set(colorScheme === 'dark'));
   return Appearance.getColorScheme() === 'dark';
 });

@@ -14,11 +14,10 @@ import { Fact } from '@/components/ui/Fact';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
-import { Photo } from '@/components/ui/Photo';
+import { PhotoTiles } from '@/components/ui/PhotoTiles';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { corner, size, type Tone } from '@/design/tokens';
+import { size, type Tone } from '@/design/tokens';
 import type { Entry } from '@/domain/timeline';
 import { useTimeWords } from '@/hooks/useTimeWords';
 
@@ -56,7 +55,6 @@ interface EntryCardProps {
 export function EntryCard({ entry, dogKind, onOptions, onPhoto }: EntryCardProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useTimeWords();
-  const { photoKeys } = entry;
   const hasAuthor = LOGGED_ACTIVITY_TYPES.some((type) => type === entry.type);
   const author =
     hasAuthor && dogKind === 'stray' && !entry.pending && (entry.by ?? t('common.communityMember'));
@@ -87,24 +85,7 @@ export function EntryCard({ entry, dogKind, onOptions, onPhoto }: EntryCardProps
       </Row>
       {hasAuthor && entry.note ? <Text selectable>{entry.note}</Text> : null}
       <ConditionBadges conditions={entry.conditions} />
-      {photoKeys.length > 0 && (
-        <Row wrap>
-          {photoKeys.map((photo, index) => (
-            <Touchable
-              key={photo}
-              aria-label={t('photos.numbered', { number: index + 1, total: photoKeys.length })}
-              onPress={() => onPhoto(index)}
-            >
-              <Photo
-                photo={photo}
-                size="thumb"
-                guarded={entry.withMe}
-                style={{ width: size.photoTile, height: size.photoTile, borderRadius: corner.tile }}
-              />
-            </Touchable>
-          ))}
-        </Row>
-      )}
+      <PhotoTiles photos={entry.photoKeys} guarded={entry.withMe} onOpen={onPhoto} />
       {entry.withMe && <Fact icon="lock-closed" text={t('activity.private')} />}
     </Card>
   );

@@ -2,6 +2,7 @@ import type { Profile } from '@kapitaso/contract/dogs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PostOptions } from '@/components/reports/PostOptions';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -21,6 +22,8 @@ export function EntryMenu({ dog, entry, onClose }: EntryMenuProps): ReactElement
   const { retract } = useEntryActions(dog);
   const [step, setStep] = useState<'menu' | 'edit' | 'delete'>('menu');
 
+  if (!entry.mine)
+    return <PostOptions dog={dog} post={{ activityId: entry.id }} onClose={onClose} />;
   if (step === 'edit') return <EditNoteSheet entry={entry} onClose={onClose} />;
   if (step === 'delete') {
     const onPress = (): void => {
@@ -39,14 +42,12 @@ export function EntryMenu({ dog, entry, onClose }: EntryMenuProps): ReactElement
   return (
     <Sheet title={t(`activity.types.${entry.type}`)} onClose={onClose}>
       <RowGroup>
-        {entry.mine && (
-          <ListRow
-            icon="create-outline"
-            title={t('activity.editNote')}
-            onPress={() => setStep('edit')}
-          />
-        )}
-        {entry.mine && (!entry.first || entry.note !== null) && (
+        <ListRow
+          icon="create-outline"
+          title={t('activity.editNote')}
+          onPress={() => setStep('edit')}
+        />
+        {(!entry.first || entry.note !== null) && (
           <ListRow
             icon="trash-outline"
             tone="missing"

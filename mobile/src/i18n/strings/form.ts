@@ -20,6 +20,7 @@ export const form = {
     futureDate: ['This can’t be in the future.', 'Hindi puwedeng petsa na hindi pa dumarating.'],
     photo: ['Add at least one photo.', 'Maglagay ng kahit isang litrato.'],
     pin: ['Confirm the spot on the map.', 'Kumpirmahin ang puwesto sa mapa.'],
+    choice: ['Choose one.', 'Pumili ng isa.'],
     invalid: ['Check this field.', 'Pakitingnan ulit ito.'],
   },
 } as const satisfies Strings;

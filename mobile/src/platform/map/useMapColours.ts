@@ -1,7 +1,6 @@
-import { useColorScheme } from 'react-native';
-
+import { useIsDark } from '@/design/theme';
 import { mapColours, type MapColours } from '@/design/tokens';
 
 export function useMapColours(): MapColours {
-  return mapColours[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return mapColours[useIsDark() ? 'dark' : 'light'];
 }
