@@ -3,11 +3,11 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
-import { sql } from '@kapitaso/server/db/database';
 import type { Mail } from '@kapitaso/server/mail/mailer';
 import { exitWith, readSettings, settingsSchema } from '@kapitaso/server/settings';
 
 import { readSignIn } from '../test/support/recordingMailer';
+import { prepareDemo } from './demo/prepare';
 import { createDatabaseIfMissing, devDatabaseUrl } from './postgres';
 import { startDevServer, type DevServer } from './server';
 
@@ -39,18 +39,15 @@ function printMail(mail: Mail): void {
   if (secrets) console.log(`  Link  ${secrets.link}\n  Code  ${secrets.code}`);
 }
 
-async function wantsDemo(dev: DevServer): Promise<boolean> {
-  const { values } = parseArgs({ options: { empty: { type: 'boolean' } } });
-  return !values.empty && !(await dev.ctx.db.first(sql`select 1 from dogs limit 1`));
-}
-
 /** The API half of `npm run dev`. */
 export async function launchApi(settings: DevSettings): Promise<DevServer> {
   await createDatabaseIfMissing(settings.DATABASE_URL);
-  const dev = await startDevServer({
-    databaseUrl: settings.DATABASE_URL,
+  const { values } = parseArgs({ options: { empty: { type: 'boolean' } } });
+  const storage = { databaseUrl: settings.DATABASE_URL, mediaDir: settings.MEDIA_DIR };
+  await prepareDemo(storage, { wanted: !values.empty });
+  return startDevServer({
+    ...storage,
     connections: settings.DATABASE_CONNECTIONS,
-    mediaDir: settings.MEDIA_DIR,
     host: settings.HOST,
     port: settings.PORT,
     publicUrl: settings.PUBLIC_URL,
@@ -61,8 +58,6 @@ export async function launchApi(settings: DevSettings): Promise<DevServer> {
     logLevel: settings.LOG_LEVEL,
     onMail: printMail,
   });
-  if (await wantsDemo(dev)) console.log('The database has no dogs yet.');
-  return dev;
 }
 
 /** Ctrl-C reaches a process from its terminal and again from npm, so only the first one counts. */
