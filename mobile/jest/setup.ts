@@ -12,3 +12,4 @@ jest.mock(
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('react-native-maps', () => require('./reactNativeMaps'));
 jest.mock('expo-file-system', () => require('./fileSystem'));
+jest.mock('expo-notifications', () => require('./notifications'));

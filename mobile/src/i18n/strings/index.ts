@@ -1,4 +1,5 @@
 export { activity } from './activity';
+export { alerts } from './alerts';
 export { common } from './common';
 export { dog } from './dog';
 export { errors } from './errors';
@@ -12,6 +13,7 @@ export { photos } from './photos';
 export { place } from './place';
 export { profile } from './profile';
 export { reports } from './reports';
+export { signIn } from './signIn';
 export { start } from './start';
 export { tagging } from './tagging';
 export { time } from './time';
