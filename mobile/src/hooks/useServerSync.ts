@@ -9,7 +9,7 @@ import { keepLive } from '@/services/live';
 import { keepOutboxMoving, onVerdict } from '@/services/outbox/sender';
 import { watchReachability } from '@/services/reachability';
 import { onBackOnline } from '@/stores/connection';
-import { useSessionStore } from '@/stores/session';
+import { isSignedIn, useSessionStore } from '@/stores/session';
 
 function announceObjection(item: OutboxItem, verdict: Verdict): void {
   if (verdict.outcome === 'sent') return;
@@ -34,7 +34,9 @@ export function useServerSync(): void {
       ),
       useSessionStore.subscribe(
         (now, before) =>
-          before.session && now.session?.token !== before.session.token && forgetReplies(),
+          (before.session || isSignedIn(now)) &&
+          now.session?.token !== before.session?.token &&
+          forgetReplies(),
       ),
     ];
     return () => stops.forEach((stop) => stop());

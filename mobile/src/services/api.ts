@@ -2,7 +2,14 @@ import type { Session } from '@kapitaso/contract/accounts';
 import type { AxiosRequestConfig } from 'axios';
 
 import { isRefusal } from '@/domain/failures';
-import { currentToken, dropSession, keepSession } from '@/stores/session';
+import {
+  currentToken,
+  dropSession,
+  isSignedIn,
+  keepSession,
+  sessionSettled,
+  useSessionStore,
+} from '@/stores/session';
 
 import { exchange } from './http';
 
@@ -20,13 +27,15 @@ export async function ensureSession(): Promise<void> {
 }
 
 async function asCurrentUser<Reply>(config: AxiosRequestConfig): Promise<Reply> {
-  const token = currentToken();
+  const { session } = useSessionStore.getState();
   try {
-    return await exchange<Reply>(config, token);
+    return await exchange<Reply>(config, session?.token);
   } catch (error) {
-    // A 401 for a token that has since been replaced says nothing about the new one.
-    if (isRefusal(error, 'unauthorized') && token && token === currentToken())
-      dropSession('expired');
+    if (!session || !isRefusal(error, 'unauthorized')) throw error;
+    await sessionSettled();
+    if (session.token === currentToken()) dropSession('expired');
+    // The request crossed a sign-in, and its sender now has the account's token.
+    else if (session.isAnonymous && isSignedIn()) return asCurrentUser(config);
     throw error;
   }
 }

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { useIdleChores } from '@/hooks/useIdleChores';
 import { useServerSync } from '@/hooks/useServerSync';
+import { useSignInResumption } from '@/hooks/useSignInGate';
 import { useSessionStore } from '@/stores/session';
 
 function returnToStart(): void {
@@ -14,6 +15,7 @@ function returnToStart(): void {
 export function AppStack(): ReactElement {
   useServerSync();
   useIdleChores();
+  useSignInResumption();
   useEffect(
     () =>
       useSessionStore.subscribe(
