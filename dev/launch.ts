@@ -10,6 +10,7 @@ import { readSignIn } from '../test/support/recordingMailer';
 import { prepareDemo } from './demo/prepare';
 import { createDatabaseIfMissing, devDatabaseUrl } from './postgres';
 import { startDevServer, type DevServer } from './server';
+import { devTileSettings } from './tiles/plugin';
 
 const { shape } = settingsSchema;
 
@@ -55,6 +56,7 @@ export async function launchApi(settings: DevSettings): Promise<DevServer> {
     webDir: settings.WEB_DIR,
     mapTileUrl: settings.MAP_TILE_URL,
     mapTileCredit: settings.MAP_TILE_CREDIT,
+    ...(!settings.MAP_TILE_URL && devTileSettings(settings.PORT)),
     logLevel: settings.LOG_LEVEL,
     onMail: printMail,
   });

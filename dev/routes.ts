@@ -12,6 +12,7 @@ import { Refusal } from '@kapitaso/server/refusal';
 import { mailTestLink, signInNewAccount, TEST_LOGINS } from './logins';
 import { devPage } from './page';
 import type { DevServer } from './server';
+import { devTiles } from './tiles/plugin';
 
 const LOOPBACK = /^(localhost|(::ffff:)?127(\.\d+){3}|\[?::1\]?)$/;
 
@@ -116,6 +117,7 @@ export function devRoutes(dev: DevServer): void {
     scope.addHook('onRequest', requireLoopback);
     apiRoutes(scope, dev);
     await pageRoutes(scope, dev);
+    await scope.register(devTiles);
   });
 }
 
