@@ -2,6 +2,7 @@ import { emailField } from '@kapitaso/contract/accounts';
 
 import { upsertModerator } from './accounts/queries';
 import { openDatabase, type Db } from './db/database';
+import { importBoundaries } from './places/importBoundaries';
 import { blame, exitWith, readSettings, settingsSchema, SetupError } from './settings';
 
 interface Command {
@@ -11,6 +12,10 @@ interface Command {
 
 const COMMANDS = new Map<string, Command>([
   ['add-moderator', { argument: 'EMAIL', run: addModerator }],
+  [
+    'import-boundaries',
+    { argument: 'FILE', run: (db, file) => importBoundaries(db, file, console.log) },
+  ],
 ]);
 
 async function addModerator(db: Db, typed: string): Promise<void> {
