@@ -6,9 +6,9 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/jest/setup.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
-    '^@assets/(.*)$': '<rootDir>/assets/$1',
     // Unlike Metro, jest does not find a picture that comes in one density only.
-    '^\\./(\\w+)\\.png$': '<rootDir>/assets/markers/$1@3x.png',
+    '^(?:\\.|@assets/markers)/(\\w+)\\.png$': '<rootDir>/assets/markers/$1@3x.png',
+    '^@assets/(.*)$': '<rootDir>/assets/$1',
   },
 });
 

@@ -29,12 +29,16 @@ interface ProfileState {
 }
 
 /** A dog with its pending changes. Every query under `keys.dog` stays live while this is used. */
-export function useProfile(dogId: string): ProfileState {
+export function useProfile(wantedId: string | null): ProfileState {
+  const dogId = wantedId ?? '';
   const outbox = useOutboxItems();
   const unsent = useUnsentDog(dogId);
   // Coming back into view refetches it, for no events are heard behind another screen.
   const focused = useIsFocused();
-  const query = useQuery({ ...profileQuery(dogId), enabled: !unsent && focused });
+  const query = useQuery({
+    ...profileQuery(dogId),
+    enabled: wantedId !== null && !unsent && focused,
+  });
 
   const soon = useCoalesced(EVENT_BURST_MS);
   useLiveEvents({ dogIds: query.data ? [query.data.id] : [] }, (event) => {

@@ -3,7 +3,7 @@ import { button, expectFirstCard, startTag, text } from '../support/actions';
 import { expect, HERE, test } from '../support/fixtures';
 import { inspect } from '../support/inspect';
 
-test('acceptance check 1: a fresh install tags an unnamed dog, which shows in the feed', async ({
+test('acceptance check 1: a fresh install tags an unnamed dog, which shows on the map and feed', async ({
   openPhone,
   server,
 }) => {
@@ -24,4 +24,9 @@ test('acceptance check 1: a fresh install tags an unnamed dog, which shows in th
 
   await button(page, 'Back').click();
   await expectFirstCard(page, /Unnamed – vote now.*Teachers Village East/);
+
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await button(page, 'Unnamed, Teachers Village East').click();
+  await button(page, /^Unnamed Teachers Village East Active/).click();
+  await expect(page.getByRole('heading', { name: 'Unnamed – vote now' })).toBeVisible();
 });

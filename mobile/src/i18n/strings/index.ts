@@ -5,6 +5,7 @@ export { dog } from './dog';
 export { errors } from './errors';
 export { feed } from './feed';
 export { form } from './form';
+export { map } from './map';
 export { mapCanvas } from './mapCanvas';
 export { moderation } from './moderation';
 export { outbox } from './outbox';
