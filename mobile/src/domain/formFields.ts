@@ -3,7 +3,7 @@ import { barangaySchema } from '@kapitaso/contract/places';
 import { z } from 'zod';
 
 /** A key of `form.problems` in the strings. */
-export type FormProblem = FieldProblem | 'photo' | 'pin' | 'choice' | 'invalid';
+export type FormProblem = FieldProblem | 'photo' | 'pin' | 'choice' | 'pastMoment' | 'invalid';
 
 /** Options for a zod check that only the app's forms make. */
 export function formProblem(problem: FormProblem): { params: { problem: FormProblem } } {

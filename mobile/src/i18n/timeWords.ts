@@ -10,6 +10,8 @@ type Moment = string | Date;
 export interface TimeWords {
   /** "2 h ago", or the date after a month. */
   ago: (moment: Moment) => string;
+  /** "Jan 8" */
+  monthAndDay: (moment: Moment) => string;
   /** "Jan 8, 2027" */
   date: (moment: Moment) => string;
   /** "Today", "Yesterday", "Tomorrow" or the date. */
@@ -27,10 +29,12 @@ const toDate = (moment: Moment): Date => (typeof moment === 'string' ? parseISO(
 
 // date-fns has no Filipino locale, so it does the arithmetic and our strings do the wording.
 export function timeWords(t: TFunction, now: Date): TimeWords {
-  const date = (moment: Moment): string => {
+  const monthAndDay = (moment: Moment): string => {
     const when = toDate(moment);
-    return `${t('time.months').split(' ')[when.getMonth()]} ${lightFormat(when, 'd, yyyy')}`;
+    return `${t('time.months').split(' ')[when.getMonth()]} ${when.getDate()}`;
   };
+  const date = (moment: Moment): string =>
+    `${monthAndDay(moment)}, ${toDate(moment).getFullYear()}`;
   const day = (moment: Moment): string => {
     const near = NEAR_DAYS[differenceInCalendarDays(toDate(moment), now) + 1];
     return near ? t(near) : date(moment);
@@ -44,5 +48,12 @@ export function timeWords(t: TFunction, now: Date): TimeWords {
     const days = Math.floor(minutes / MINUTES_PER_DAY);
     return days <= 30 ? t('time.daysAgo', { amount: days }) : date(moment);
   };
-  return { ago, date, day, clock, dayAndClock: (moment) => `${day(moment)}, ${clock(moment)}` };
+  return {
+    ago,
+    monthAndDay,
+    date,
+    day,
+    clock,
+    dayAndClock: (moment) => `${day(moment)}, ${clock(moment)}`,
+  };
 }

@@ -26,6 +26,13 @@ export function saveDraft(key: string, draft: Draft | undefined): void {
   useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }));
 }
 
+/** Discards every draft whose key names `id`. */
+export function discardDraftsAbout(id: string): void {
+  useDrafts.setState(({ drafts }) => ({
+    drafts: Object.fromEntries(Object.entries(drafts).filter(([key]) => !key.includes(id))),
+  }));
+}
+
 export const awaitedPhoto = (): PhotoDestination | null => useDrafts.getState().awaitingPhoto;
 
 export function awaitPhoto(awaitingPhoto: PhotoDestination | null): void {

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/frame/Screen';
@@ -16,7 +16,10 @@ interface WithPetProps {
 /** Finds the pet of a `/pets/[id]` route, or says why it cannot. */
 export function WithPet({ title, children }: WithPetProps): ReactElement {
   const { t } = useTranslation();
-  const pet = useOwnPet(useLocalSearchParams<{ id: string }>().id);
+  const stored = useOwnPet(useLocalSearchParams<{ id: string }>().id);
+  // A deleted pet lingers for a render, so that its screen closes without a flash of the notice.
+  const lingering = useDeferredValue(stored);
+  const pet = stored ?? lingering;
   if (pet) return children(pet);
   return (
     <Screen bare title={title} backTo="/pets">

@@ -15,6 +15,7 @@ export { place } from './place';
 export { profile } from './profile';
 export { reports } from './reports';
 export { signIn } from './signIn';
+export { reminders } from './reminders';
 export { start } from './start';
 export { tagging } from './tagging';
 export { time } from './time';

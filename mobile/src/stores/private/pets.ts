@@ -1,6 +1,9 @@
 import type { PetDetails, PrivatePet } from '@/domain/pets';
 import { newId } from '@/platform/ids';
 import { createDeviceStore } from '@/stores/deviceStore';
+import { discardDraftsAbout } from '@/stores/drafts';
+
+import { deleteRemindersOf } from './reminders';
 
 export const useOwnPetsStore = createDeviceStore<{ pets: PrivatePet[] }>({
   name: 'pets',
@@ -25,4 +28,11 @@ export function updatePet(id: string, change: Partial<PrivatePet>): void {
   useOwnPetsStore.setState(({ pets }) => ({
     pets: pets.map((pet) => (pet.id === id ? { ...pet, ...change } : pet)),
   }));
+}
+
+/** Its reminders and drafts go with it. */
+export function deletePet(id: string): void {
+  useOwnPetsStore.setState(({ pets }) => ({ pets: pets.filter((pet) => pet.id !== id) }));
+  deleteRemindersOf(id);
+  discardDraftsAbout(id);
 }

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabScreen } from '@/components/frame/TabScreen';
+import { OwnPetList } from '@/components/pets/OwnPetList';
+
+export default function MyAspinsTab(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TabScreen title={t('common.tabs.pets')}>
+      <OwnPetList />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,129 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { MomentField } from '@/components/form/MomentField';
+import { TextField } from '@/components/form/TextField';
+import { UnsavedDraft } from '@/components/form/UnsavedDraft';
+import { Screen } from '@/components/frame/Screen';
+import { PetAvatar } from '@/components/pets/PetAvatar';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { size, tones } from '@/design/tokens';
+import type { PrivatePet } from '@/domain/pets';
+import { REPEATS } from '@/domain/reminders/calendar';
+import { reminderDraftOf, reminderDraftSchema } from '@/domain/reminders/draft';
+import { REMINDER_TYPES, type Reminder } from '@/domain/reminders/reminder';
+import { deleteWithUndo } from '@/hooks/reminderActions';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useNow } from '@/hooks/useTimeWords';
+import { saveReminder } from '@/stores/private/reminders';
+
+import { ComingDates } from './ComingDates';
+import { REMINDER_LOOKS } from './looks';
+
+interface ReminderEditorProps {
+  pet: PrivatePet;
+  /** Left out for a new reminder. */
+  saved?: Reminder;
+}
+
+export function ReminderEditor({ pet, saved }: ReminderEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack(`/pets/${pet.id}`);
+  const draftKey = `reminder:${pet.id}:${saved?.id ?? 'new'}`;
+  const untouched = reminderDraftOf(saved, useNow());
+  const { control, submitOnce, setValue, reset, discardDraft } = useDraftForm(
+    draftKey,
+    reminderDraftSchema(saved),
+    untouched,
+  );
+  const [type, title, firstAt, repeat] = useWatch({
+    control,
+    name: ['type', 'title', 'firstAt', 'repeat'],
+  });
+
+  const save = submitOnce((details) => {
+    saveReminder(pet.id, details, saved?.id);
+    goBack();
+  });
+
+  function remove(reminder: Reminder): void {
+    discardDraft();
+    deleteWithUndo(reminder);
+    goBack();
+  }
+
+  return (
+    <Screen
+      title={t(saved ? 'reminders.editTitle' : 'reminders.newTitle')}
+      onBack={goBack}
+      action={
+        saved && (
+          <IconButton
+            icon="trash-outline"
+            label={t('reminders.delete')}
+            onPress={() => remove(saved)}
+          />
+        )
+      }
+      footer={<Button icon="checkmark" label={t('reminders.save')} onPress={save} />}
+    >
+      <UnsavedDraft draftKey={draftKey} onDiscard={() => reset(untouched)} />
+      <Row gap="md">
+        <PetAvatar photo={pet.photo} side={size.circle} />
+        <Text variant="subheading">{t('reminders.forPet', { name: pet.name })}</Text>
+      </Row>
+      <ChoiceField
+        control={control}
+        name="type"
+        label={t('reminders.fields.type')}
+        choices={REMINDER_TYPES}
+        labelOf={(choice) => t(`reminders.types.${choice}`)}
+        leadingOf={(choice) => (
+          <Icon
+            name={REMINDER_LOOKS[choice].icon}
+            size={size.smallIcon}
+            colour={choice === type ? 'onFill' : tones[REMINDER_LOOKS[choice].tone].ink}
+          />
+        )}
+      />
+      <Column gap="xs">
+        <TextField control={control} name="title" label={t('reminders.fields.title')} />
+        {title === '' && (
+          <Row wrap style={{ rowGap: 0 }}>
+            {t(`reminders.ideas.${type}`)
+              .split('|')
+              .map((idea) => (
+                <Chip
+                  key={idea}
+                  label={idea}
+                  onPress={() => setValue('title', idea, { shouldValidate: true })}
+                />
+              ))}
+          </Row>
+        )}
+      </Column>
+      <MomentField
+        control={control}
+        name="firstAt"
+        mode="datetime"
+        label={t('reminders.fields.firstAt')}
+      />
+      <ChoiceField
+        control={control}
+        name="repeat"
+        label={t('reminders.fields.repeat')}
+        choices={REPEATS}
+        labelOf={(choice) => t(`reminders.repeats.${choice}`)}
+      />
+      {firstAt && repeat !== 'none' ? <ComingDates firstAt={firstAt} repeat={repeat} /> : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { ticked, unticked, type AgendaItem, type Reminder } from '@/domain/reminders/reminder';
+import { i18n } from '@/i18n/setup';
+import { confirmByTouch } from '@/platform/haptics';
+import { showToast } from '@/platform/toast';
+import { deleteReminder, putReminder, updateReminder } from '@/stores/private/reminders';
+
+function offerUndo(message: string, undo: () => void): void {
+  showToast({ message, action: { label: i18n.t('common.undo'), onPress: undo } });
+}
+
+export function toggleTick({ reminder: { id, title }, standing, dueAt }: AgendaItem): void {
+  const untick = (): void => updateReminder(id, unticked(dueAt));
+  if (standing === 'done') return untick();
+  updateReminder(id, ticked(dueAt, new Date()));
+  confirmByTouch();
+  offerUndo(i18n.t('reminders.ticked', { title }), untick);
+}
+
+export function deleteWithUndo(reminder: Reminder): void {
+  deleteReminder(reminder.id);
+  offerUndo(i18n.t('reminders.deleted'), () => putReminder(reminder));
+}
