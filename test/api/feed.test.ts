@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kapitaso/contract/limits';
+import { sql } from '@kapitaso/server/db/database';
 
 import { freshPlace, northOf, streetAround } from '../support/places';
 import { idsOf, openTown, times } from '../support/town';
 
-const { nobody, member, ago } = await openTown();
+const { server, nobody, member, ago } = await openTown();
 const carer = await member();
 
 /** A barangay with this many strays, in feed order. */
@@ -70,6 +71,19 @@ describe('the feed', () => {
     const second = await nobody.get(`${path}&page=2`);
     expect([idsOf(second.items), second.next]).toEqual([idsOf(dogs.slice(20)), null]);
     expect(await nobody.get(`${path}&page=500`)).toEqual({ items: [], next: null });
+  });
+
+  it('keeps its order inside a bbox that holds thousands of dogs', async () => {
+    const newestFirst = await server.ctx.db.column(sql`
+      insert into dogs (id, kind, created_at, photo_keys, lat, lng, barangay_code, last_activity_at)
+      select gen_random_uuid(), 'stray', at, '{}', 7.07, 125.6, ${freshPlace().barangayCode}, at
+      from generate_series('2020-01-04'::timestamptz, '2020-01-01', '-1 minute') at
+      returning id`);
+    await server.jobs.runDue();
+    const path = '/dogs?bbox=125,7,126,8';
+    const first = await nobody.get(path);
+    const second = await nobody.get(`${path}&after=${first.next}`);
+    expect(idsOf([...first.items, ...second.items])).toEqual(newestFirst.slice(0, 40));
   });
 
   it.each(['page=0', 'page=501', 'after=nonsense', 'barangay=Poblacion'])(

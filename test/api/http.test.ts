@@ -1,6 +1,9 @@
+import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { Agent, request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
@@ -63,6 +66,26 @@ describe('a request that cannot be served', () => {
       }
     });
     expect(await nobody.get('/health')).toEqual({ status: 'ok' });
+  });
+});
+
+describe('stopping the server', () => {
+  it('finishes the request under way, and then hangs up on its connection', async () => {
+    const stopping = await secondServer();
+    const headers = { 'content-type': 'application/json', 'content-length': 2 };
+    const slow = request(`${stopping.url}/session/anonymous`, {
+      method: 'POST',
+      headers,
+      agent: new Agent({ keepAlive: true }),
+    });
+    slow.write('{');
+    await once(stopping.app.server, 'request');
+
+    const closed = stopping.app.close();
+    await expect.poll(() => stopping.app.server.listening).toBe(false);
+    const [response] = await once(slow.end('}'), 'response');
+    expect(await json(response)).toHaveProperty('token');
+    await closed;
   });
 });
 

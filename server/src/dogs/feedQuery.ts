@@ -4,6 +4,8 @@ import { PAGE_SIZE } from '@kapitaso/contract/limits';
 import { sql, when, type Db, type Sql } from '../db/database';
 import { boxOf } from '../db/geometry';
 import { PAGE_LIMIT } from '../db/paging';
+import { cellsCovering } from '../map/grid';
+import { estimateDogsIn } from '../map/queries';
 import { CARD_COLUMNS, type CardRow } from './card';
 
 export interface FeedCursor {
@@ -30,16 +32,6 @@ const SECTIONS = {
 
 // Up to this many dogs are quicker to gather and sort than to pick out of the country's feed.
 const CROWD = 3000;
-
-async function isCrowded(db: Db, bbox: Bbox): Promise<boolean> {
-  const { count } = await db.one<{ count: number }>(sql`
-    select count(*) from (
-      select from dogs
-      where status in ('active', 'missing', 'found') and point(lng, lat) <@ ${boxOf(bbox)}
-      order by point(lng, lat) <-> center(${boxOf(bbox)}) limit ${sql.lit(CROWD)}
-    ) sample`);
-  return count === CROWD;
-}
 
 function sectionOf(name: FeedCursor['section'], filter: FeedFilter, crowded: boolean): Sql {
   const { barangay, bbox, followerId, cursor, skip } = filter;
@@ -73,7 +65,9 @@ function sectionOf(name: FeedCursor['section'], filter: FeedFilter, crowded: boo
 
 /** Missing pets, then strays: each section comes from an index of its own, at any depth. */
 export async function selectFeed(db: Db, filter: FeedFilter): Promise<CardRow[]> {
-  const crowded = filter.bbox ? await isCrowded(db, filter.bbox) : false;
+  const crowded = filter.bbox
+    ? (await estimateDogsIn(db, cellsCovering(filter.bbox))) > CROWD
+    : false;
   const reachedStrays = filter.cursor?.section === 'strays';
   return db.all(sql`
     select ${CARD_COLUMNS} from (

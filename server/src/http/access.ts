@@ -75,7 +75,7 @@ export async function guardRoutes(app: Api, ctx: Context): Promise<GuardedRoute[
       request.caller = await ctx.callers.identify(authorization.replace(/^Bearer +/i, ''));
       if (!request.caller) throw new Refusal('unauthorized');
       reply.header('cache-control', 'private, no-store');
-      await spend(request.method === 'GET' ? 'reads' : 'writes', request);
+      await spend(['GET', 'HEAD'].includes(request.method) ? 'reads' : 'writes', request);
     }
 
     const objection = objectionTo(request.caller, access);

@@ -76,6 +76,15 @@ function acceptEmptyBodies(app: Api): void {
   );
 }
 
+/** A connection whose request was under way at a shutdown would otherwise be kept alive after it. */
+function hangUpWhenClosing(app: Api): void {
+  app.addHook('preClose', async () => {
+    if (!app.server.listening) return;
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+    app.server.once('close', () => clearInterval(sweep));
+  });
+}
+
 /** A Fastify instance with what every route shares, and no routes yet. */
 export async function createApi(site: ServerInfo, options: HttpOptions): Promise<Api> {
   const app = Fastify({
@@ -92,6 +101,7 @@ export async function createApi(site: ServerInfo, options: HttpOptions): Promise
   checkWithZod(app);
   answerAsDeclared(app);
   acceptEmptyBodies(app);
+  hangUpWhenClosing(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new Refusal('notFound'), request, reply));
 

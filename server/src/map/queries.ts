@@ -2,7 +2,7 @@ import type { Bbox } from '@kapitaso/contract/geo';
 import { MOST_MAP_MARKERS } from '@kapitaso/contract/limits';
 import type { MapPin } from '@kapitaso/contract/map';
 
-import { sql, takeTurnsOn, when, type Db } from '../db/database';
+import { sql, takeTurnsOn, when, type Db, type Sql } from '../db/database';
 import { boxOf } from '../db/geometry';
 import { COARSEST_LEVEL, FINEST_LEVEL, type CellRange } from './grid';
 
@@ -26,6 +26,20 @@ const PIN_COLUMNS = sql`
   photo_keys[1] as "photoKey",
   case status when 'missing' then last_seen_at else last_activity_at end as at`;
 
+/** With each column listed, the index is entered once for each, and not read from end to end. */
+function isWithin({ west, south, east, north }: CellRange): Sql {
+  const columns = Array.from({ length: east - west + 1 }, (_, index) => west + index);
+  return sql`x = any(${columns}) and y between ${south} and ${north}`;
+}
+
+/** Leaves out the changes of the last second or so. */
+export async function estimateDogsIn(db: Db, range: CellRange): Promise<number> {
+  const { dogs } = await db.one<{ dogs: number }>(sql`
+    select coalesce(sum(dogs), 0) as dogs from map_cells
+    where level = ${range.level} and ${isWithin(range)}`);
+  return dogs;
+}
+
 /**
  * A cluster for each cell with several dogs, and a pin for each dog that is alone in its cell. With
  * `asPins`, every dog in that box is a pin, unless there are too many. Changes that the job has not
@@ -36,8 +50,7 @@ export function selectMarkers(
   range: CellRange,
   asPins: Bbox | null,
 ): Promise<(PinRow | ClusterRow)[]> {
-  const { level, west, south, east, north } = range;
-  const columns = Array.from({ length: east - west + 1 }, (_, index) => west + index);
+  const { level } = range;
   const scale = 2 ** level;
   const fewEnough = sql`(select coalesce(sum(dogs), 0) from cells) <= ${sql.lit(MOST_MAP_MARKERS)}`;
 
@@ -52,7 +65,7 @@ export function selectMarkers(
         select floor(lng * ${scale})::int, floor(lat * ${scale})::int, dogs, missing, lat_sum, lng_sum
         from map_changes
       ) counts
-      where x = any(${columns}) and y between ${south} and ${north}
+      where ${isWithin(range)}
       group by x, y having sum(dogs) > 0
     )
     select * from (

@@ -1,4 +1,5 @@
 import { POLL_RULES } from '@kapitaso/contract/limits';
+import type { Poll } from '@kapitaso/contract/polls';
 
 import { logLifeEvent } from '../activity/logging';
 import { happenedAt, shift } from '../clock';
@@ -8,7 +9,7 @@ import type { DogState } from '../dogs/queries';
 import { raiseAlert } from '../notifications/alerts';
 import { announceDog } from '../realtime/announce';
 import {
-  extendPollsWithoutVotes,
+  extendPoll,
   insertPoll,
   recordResult,
   selectDogsWithDuePolls,
@@ -21,32 +22,38 @@ export function openPoll({ db, clock }: Context, dog: DogState): Promise<void> {
   return insertPoll(db, dog.id, now, shift(now, POLL_RULES.openMs));
 }
 
-/** Names the dog if its poll is out of time or has been won. The dog's lock makes that happen once. */
-export async function closePollIfDecided(tx: Context, dog: DogState): Promise<void> {
-  const now = tx.clock.now();
-  const { id, status, closesAt, options } = await selectPoll(tx.db, dog.id, null);
-  // The sort is stable, so a tie goes to the earlier suggestion.
-  const [leader] = options.toSorted((one, other) => other.votes - one.votes);
-  if (status === 'closed' || !leader?.votes) return;
-  if (leader.votes < POLL_RULES.winningVotes && now < new Date(closesAt)) return;
-
-  const { name } = leader;
-  const at = happenedAt(closesAt, now);
-  const voterIds = await selectVoterIds(tx.db, id);
-  await recordResult(tx.db, dog.id, { ...leader, voters: voterIds.length, at });
+async function nameDog(
+  tx: Context,
+  dog: DogState,
+  poll: Poll,
+  winner: Poll['options'][number],
+): Promise<void> {
+  const { name } = winner;
+  const at = happenedAt(poll.closesAt, tx.clock.now());
+  const voterIds = await selectVoterIds(tx.db, poll.id);
+  await recordResult(tx.db, dog.id, { ...winner, voters: voterIds.length, at });
   await logLifeEvent(tx, dog, 'named', { at, note: name });
   await raiseAlert(tx, [dog.createdBy, ...voterIds], dog.id, { kind: 'named', name });
+}
+
+/** Closes or reopens a poll that is won or out of time. The dog's lock makes that happen once. */
+export async function settlePoll(tx: Context, dog: DogState): Promise<void> {
+  const { openMs, winningVotes } = POLL_RULES;
+  const now = tx.clock.now();
+  const poll = await selectPoll(tx.db, dog.id, null);
+  const overdueMs = now.getTime() - Date.parse(poll.closesAt);
+  // The sort is stable, so a tie goes to the earlier suggestion.
+  const [leader] = poll.options.toSorted((one, other) => other.votes - one.votes);
+  const isWon = leader !== undefined && leader.votes >= winningVotes;
+  if (poll.status === 'closed' || (overdueMs < 0 && !isWon)) return;
+
+  if (leader?.votes) await nameDog(tx, dog, poll, leader);
+  else await extendPoll(tx.db, poll.id, shift(now, openMs - (overdueMs % openMs)));
   await announceDog(tx, dog);
 }
 
 export async function closeDuePolls(ctx: Context): Promise<boolean> {
-  const now = ctx.clock.now();
-  const due = await selectDogsWithDuePolls(ctx.db, now);
-  if (due.length === 0) return false;
-
-  const reopened = new Set(await extendPollsWithoutVotes(ctx.db, due, now, POLL_RULES.openMs));
-  for (const dogId of due) {
-    if (!reopened.has(dogId)) await withLockedDog(ctx, dogId, closePollIfDecided);
-  }
-  return true;
+  const due = await selectDogsWithDuePolls(ctx.db, ctx.clock.now());
+  for (const dogId of due) await withLockedDog(ctx, dogId, settlePoll);
+  return due.length > 0;
 }

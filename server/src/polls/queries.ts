@@ -80,22 +80,11 @@ export function selectVoterIds(db: Db, pollId: string): Promise<string[]> {
 export function selectDogsWithDuePolls(db: Db, now: Date): Promise<string[]> {
   return db.column(sql`
     select dog_id from polls where ${IS_RUNNING} and closes_at <= ${now}
-    order by closes_at limit 200`);
+    order by closes_at limit 20`);
 }
 
-/** Adds whole terms to the due polls of these dogs that have no votes, and gives those dogs. */
-export function extendPollsWithoutVotes(
-  db: Db,
-  dogIds: string[],
-  now: Date,
-  termMs: number,
-): Promise<string[]> {
-  const term = sql`${termMs} * interval '1 millisecond'`;
-  return db.column(sql`
-    update polls p set closes_at = date_bin(${term}, ${now}::timestamptz, closes_at) + ${term}
-    where dog_id = any(${dogIds}) and ${IS_RUNNING} and closes_at <= ${now}
-      and not exists (select from votes where poll_id = p.id)
-    returning dog_id`);
+export async function extendPoll(db: Db, pollId: string, closesAt: Date): Promise<void> {
+  await db.run(sql`update polls set closes_at = ${closesAt} where id = ${pollId}`);
 }
 
 export async function recordResult(tx: Db, dogId: string, result: PollResult): Promise<void> {

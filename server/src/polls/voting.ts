@@ -7,15 +7,9 @@ import type { Context } from '../context';
 import { requireVisible, withLockedDog } from '../dogs/guards';
 import { announceDog } from '../realtime/announce';
 import { Refusal } from '../refusal';
-import { closePollIfDecided } from './lifecycle';
+import { settlePoll } from './lifecycle';
 import { requireKindName } from './profanity';
-import {
-  extendPollsWithoutVotes,
-  insertOption,
-  insertVote,
-  selectDogOfPoll,
-  selectPoll,
-} from './queries';
+import { insertOption, insertVote, selectDogOfPoll, selectPoll } from './queries';
 
 /** Names that differ only in case, spacing or accents are one option. */
 const keyOf = (name: string): string => foldText(name).replaceAll(' ', '');
@@ -39,15 +33,14 @@ async function takePart(ctx: Context, caller: Caller, pollId: string, move: Move
   return withLockedDog(ctx, found.dogId, async (tx, dog) => {
     requireVisible(dog);
     // The time may have run out since the job last looked.
-    await extendPollsWithoutVotes(tx.db, [dog.id], tx.clock.now(), POLL_RULES.openMs);
-    await closePollIfDecided(tx, dog);
+    await settlePoll(tx, dog);
 
     const poll = await selectPoll(tx.db, dog.id, caller.id);
     if (keyOf(poll[move.shownAs] ?? '') === keyOf(move.name)) return poll;
     if (poll.status === 'closed') throw new Refusal('pollClosed');
 
     await move.make(tx, poll);
-    await closePollIfDecided(tx, dog);
+    await settlePoll(tx, dog);
     await announceDog(tx, dog);
     return selectPoll(tx.db, dog.id, caller.id);
   });

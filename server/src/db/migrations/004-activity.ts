@@ -69,9 +69,11 @@ end $$;
 -- another user, the parts that it touches are read again, each from an index of its own.
 create function summarise_dog() returns trigger language plpgsql as $$
 declare
+  stored dogs;
   dog dogs;
 begin
-  select * into dog from dogs where id = new.dog_id for no key update;
+  select * into stored from dogs where id = new.dog_id for no key update;
+  dog := stored;
 
   -- A neighbour who deletes their account still counts as one.
   if new.created_by is not null or old.created_by is null then
@@ -112,6 +114,7 @@ begin
   select at into dog.last_activity_at from activities
     where dog_id = dog.id and not deleted and not with_me order by at desc limit 1;
 
+  if dog is not distinct from stored then return null; end if;
   update dogs set
     lat = dog.lat, lng = dog.lng, barangay_code = dog.barangay_code,
     trail_barangays = dog.trail_barangays,
