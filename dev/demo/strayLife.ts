@@ -24,7 +24,7 @@ function meals(
   { story, id, began, neighbours, chance }: Life<StrayStory>,
   until: Date,
 ): Happening[] {
-  const regulars = Array.from({ length: 2 + story.meals / 6 }, () => chance.pick(neighbours));
+  const regulars = Array.from({ length: 3 + story.meals / 6 }, () => chance.pick(neighbours));
   const first = began.getTime() + DAY_MS;
   const gap = Math.max(until.getTime() - DAY_MS - first, 0) / story.meals;
   return Array.from({ length: story.meals }, (_, meal) => {

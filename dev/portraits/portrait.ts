@@ -11,6 +11,8 @@ import * as shops from './scenes/shops';
 import * as streets from './scenes/streets';
 
 const SIDE = 900;
+/** SVG is drawn at 72 dots an inch, so this gives 800 pixels. */
+const DENSITY = 64;
 const SCENES = { ...gardens, ...shops, ...streets };
 
 export type Shot = readonly [scene: keyof typeof SCENES, pose: Pose, expression: Expression];
@@ -31,11 +33,12 @@ export async function paintPortrait(
   );
   const sun = glow([flip ? SIDE : 0, 0, 700], '#FFF2C4', 0.28);
   // Ears and paws stay inside a feed card's 4:3 crop.
-  const framing = { x: flip ? SIDE - 32 : 32, y: closeUp ? 64 : 18, scale: 0.93, flip };
+  const framing = { x: flip ? SIDE - 32 : 32, y: closeUp ? 36 : 18, scale: 0.93, flip };
   const dog = place(framing, drawDog(name, look, pose, expression));
-  return sharp(Buffer.from(sheet(SIDE, SIDE, backdrop, sun)))
-    .blur(closeUp ? 4.5 : 1.8)
-    .composite([{ input: Buffer.from(sheet(SIDE, SIDE, dog)) }])
+  return sharp(Buffer.from(sheet(SIDE, SIDE, backdrop, sun)), { density: DENSITY })
+    .flatten()
+    .blur(closeUp ? 4 : 1.6)
+    .composite([{ input: Buffer.from(sheet(SIDE, SIDE, dog)), density: DENSITY }])
     .jpeg({ quality: 90 })
     .toBuffer();
 }

@@ -10,7 +10,7 @@ export const NEAR_THE_CAMPUS: StrayStory[] = [
     marks: 'Puti ang mga paa at dulo ng buntot.',
     pin: upVillage(14.65092, 121.05648),
     since: days(170),
-    meals: 30,
+    meals: 12,
     note: 'Iisa ang ruta araw-araw: terminal, karinderya, barbershop, terminal. Mas on time pa kaysa sa jeep.',
     poll: { Ikot: 14, Toki: 6, Barker: 3 },
     entries: [
@@ -37,7 +37,7 @@ export const NEAR_THE_CAMPUS: StrayStory[] = [
     marks: 'Puting-puti kahit tag-ulan.',
     pin: upVillage(14.64812, 121.05498),
     since: days(132),
-    meals: 20,
+    meals: 8,
     note: 'Nakatira sa ilalim ng bougainvillea. Hihintayin ka munang tumalikod bago kumain.',
     entries: [
       [days(50), 'vetVisit', 'Spayed na. Isang linggo siyang nagpagaling sa garahe namin.'],
@@ -53,7 +53,7 @@ export const NEAR_THE_CAMPUS: StrayStory[] = [
     marks: 'Dalawang tuldok na kilay, kulay 3-in-1.',
     pin: upVillage(14.64718, 121.05631),
     since: days(64),
-    meals: 14,
+    meals: 5,
     note: 'Kasama ng guard sa night shift. Gising buong gabi, kaya Kape.',
     entries: [
       [
@@ -85,7 +85,7 @@ export const NEAR_THE_CAMPUS: StrayStory[] = [
     marks: 'Manipis ang balahibo sa likod.',
     pin: upVillage(14.64995, 121.05512),
     since: days(46),
-    meals: 15,
+    meals: 6,
     conditions: ['mange', 'thin'],
     note: 'May galis sa likod. Ang hirap lapitan at ang tagal matapos kumain, kaya Thesis.',
     entries: [
@@ -107,7 +107,7 @@ export const NEAR_THE_CAMPUS: StrayStory[] = [
     marks: 'Bilog, puti, pulang collar.',
     pin: upVillage(14.64688, 121.05452),
     since: days(21),
-    meals: 8,
+    meals: 5,
     conditions: ['collared'],
     note: 'Laging tulog sa harap ng fruit stand. May collar pero walang nakakaalam kung kanino.',
     entries: [[days(2), 'feeding', 'Gumising, kumain, natulog ulit.']],
@@ -130,7 +130,7 @@ export const NEAR_THE_CAMPUS: StrayStory[] = [
     marks: 'Itim na may puting dibdib, parang naka-sutana.',
     pin: krusNaLigas(14.64438, 121.06335),
     since: days(205),
-    meals: 32,
+    meals: 12,
     note: 'Nauuna pa sa pari sa kapilya. Umaalulong kasabay ng kampana.',
     poll: { Sakristan: 10, Amen: 8, Oreo: 3 },
     entries: [[hours(9), 'tagNote', 'Sumama sa prusisyon hanggang dulo. Nasa lahat ng picture.']],
@@ -144,7 +144,7 @@ export const NEAR_THE_CAMPUS: StrayStory[] = [
     marks: 'Puting guhit mula noo hanggang nguso.',
     pin: krusNaLigas(14.64562, 121.06268),
     since: days(99),
-    meals: 24,
+    meals: 9,
     note: 'Umiikot sa talipapa tuwing umaga. Alam niya kung aling puwesto ang galante.',
     entries: [
       [
@@ -164,7 +164,7 @@ export const NEAR_THE_CAMPUS: StrayStory[] = [
     marks: 'Puti na may brown na batik.',
     pin: krusNaLigas(14.64671, 121.06381),
     since: days(57),
-    meals: 12,
+    meals: 5,
     note: 'Hinahabol ang bawat mintis sa court. Tatlong bola na ang nabutas.',
     entries: [
       [hours(14), 'feeding', 'Libre ng natalong team: isang order ng lugaw, walang bawang.'],
@@ -193,7 +193,7 @@ export const NEAR_THE_CAMPUS: StrayStory[] = [
     marks: 'Malaki, guhitan, maitim ang nguso.',
     pin: krusNaLigas(14.64105, 121.06242),
     since: days(80),
-    meals: 10,
+    meals: 5,
     note: 'Nanghahabol ng motor at umaangil kapag kumakain. Huwag hawakan. Ilapag lang ang pagkain sa tabi ng vulcanizing.',
     entries: [
       [

@@ -13,7 +13,7 @@ export const SIKATUNA_AND_MALAYA: StrayStory[] = [
     marks: 'Malalaking tenga, laging nakatutok. Pink na bandana.',
     pin: sikatuna(14.63842, 121.05921),
     since: days(140),
-    meals: 28,
+    meals: 11,
     note: 'Nakasilip sa bawat gate. Basta may nag-uusap sa kalsada, nasa gitna siya.',
     poll: { Marites: 16, Antena: 4, Chika: 3 },
     entries: [
@@ -34,7 +34,7 @@ export const SIKATUNA_AND_MALAYA: StrayStory[] = [
     marks: 'Makintab na brown mula ulo hanggang buntot.',
     pin: sikatuna(14.63695, 121.06032),
     since: days(115),
-    meals: 21,
+    meals: 8,
     note: 'Suki ng karinderya. Uupo lang sa tabi mo at bubuntong-hininga hanggang maawa ka.',
     entries: [
       [
@@ -53,7 +53,7 @@ export const SIKATUNA_AND_MALAYA: StrayStory[] = [
     marks: 'Kulay-abong tuta, puti ang nguso.',
     pin: sikatuna(14.64021, 121.06058),
     since: days(8),
-    meals: 10,
+    meals: 5,
     note: 'Basang-basa sa waiting shed, nanginginig. Pinunasan namin at binigyan ng lumang tuwalya.',
     poll: { Ambon: 9, Ulap: 7, Bagyo: 2 },
     entries: [[hours(16), 'vetVisit', 'Dewormed at first shot. 3.2 kg. Hindi man lang umiyak.']],
@@ -67,7 +67,7 @@ export const SIKATUNA_AND_MALAYA: StrayStory[] = [
     marks: 'Matanda na, mabagal maglakad.',
     pin: sikatuna(14.63598, 121.05842),
     since: days(230),
-    meals: 34,
+    meals: 13,
     note: 'Nandito na siya bago pa masementuhan ang kalye. Malabo na ang mata, kaya magsalita muna bago hawakan.',
     entries: [[hours(19), 'feeding', 'Lugaw na may hinimay na manok. Naubos niya lahat.']],
   },
@@ -80,7 +80,7 @@ export const SIKATUNA_AND_MALAYA: StrayStory[] = [
     marks: 'Binatilyo, maitim ang nguso.',
     pin: sikatuna(14.63765, 121.05752),
     since: days(34),
-    meals: 11,
+    meals: 5,
     note: 'Kung nawawalan ka ng kaliwang tsinelas, nasa likod ng stage sa court. Labing-isa na ang naipon niya.',
     entries: [
       [
@@ -137,7 +137,7 @@ export const SIKATUNA_AND_MALAYA: StrayStory[] = [
     marks: 'Guhitan, puti ang nguso. Asul na collar.',
     pin: malaya(14.63812, 121.05565),
     since: days(160),
-    meals: 26,
+    meals: 10,
     note: 'Sumasama sa ronda gabi-gabi. Tatahulan ka sa una, ihahatid ka na sa pangalawa.',
     entries: [
       [
@@ -156,7 +156,7 @@ export const SIKATUNA_AND_MALAYA: StrayStory[] = [
     marks: 'Kulay-yema, puti ang mga paa.',
     pin: malaya(14.63655, 121.05541),
     since: days(70),
-    meals: 16,
+    meals: 6,
     note: 'Titihaya agad kapag nakita ka. Maglaan ng limang minuto para sa belly rub.',
     entries: [
       [hours(23), 'vetVisit', 'Tanggal na ang tahi mula sa kapon. Puwede na ulit ang belly rub.'],
@@ -185,7 +185,7 @@ export const SIKATUNA_AND_MALAYA: StrayStory[] = [
     marks: 'Kulay-kalawang, ubanin ang nguso.',
     pin: malaya(14.63405, 121.05492),
     since: days(105),
-    meals: 17,
+    meals: 6,
     note: 'Natutulog sa ilalim ng mga jeep sa talyer. Mga boss, silip muna bago paandarin.',
     entries: [
       [days(2), 'tagNote', 'Iginawa siya ng mga mekaniko ng higaan mula sa lumang gulong.'],

@@ -14,7 +14,7 @@ export const TEACHERS_VILLAGE: StrayStory[] = [
     marks: 'Isang tenga nakatayo, isa nakatupi. Puti ang dibdib.',
     pin: teachersEast(14.64588, 121.05932),
     since: days(148),
-    meals: 64,
+    meals: 25,
     note: 'Nakapila sa bakery tuwing 5 AM na parang may order. Mabait sa bata, takot sa walis.',
     poll: { Pandesal: 12, Monay: 5, Tisoy: 2 },
     entries: [
@@ -69,7 +69,7 @@ export const TEACHERS_VILLAGE: StrayStory[] = [
     marks: 'Ubanin na ang nguso. Dilaw na bandana galing sa mga tanod.',
     pin: teachersEast(14.64478, 121.05861),
     since: days(260),
-    meals: 48,
+    meals: 19,
     note: 'Perfect attendance sa flag ceremony ng barangay hall. Medyo bingi na, kaya dahan-dahan po sa pag-atras ng sasakyan.',
     entries: [
       [
@@ -93,7 +93,7 @@ export const TEACHERS_VILLAGE: StrayStory[] = [
     marks: 'Puting guhit sa noo, apat na puting medyas.',
     pin: teachersEast(14.64195, 121.05912),
     since: days(9),
-    meals: 9,
+    meals: 5,
     conditions: ['injured'],
     note: 'Iika-ika, left hind leg. Sumisilong sa likod ng laundry shop. Lalapit siya kung uupo ka muna.',
     entries: [
@@ -119,7 +119,7 @@ export const TEACHERS_VILLAGE: StrayStory[] = [
     marks: 'Makapal ang kilay, mukhang laging may itatanong.',
     pin: teachersEast(14.64622, 121.06072),
     since: days(120),
-    meals: 20,
+    meals: 8,
     note: 'Tambay sa tapat ng bookshop. Tinititigan ang mga nagre-review hanggang mag-share sila ng siopao.',
     poll: { Propesor: 9, Dekano: 6, Tres: 2 },
     entries: [
@@ -135,7 +135,7 @@ export const TEACHERS_VILLAGE: StrayStory[] = [
     marks: 'May kulay-ubeng batik sa dila.',
     pin: teachersEast(14.64335, 121.05955),
     since: days(75),
-    meals: 12,
+    meals: 5,
     note: 'Lumalabas lang pagsindi ng ilaw sa poste. Iwan ang pagkain at lumayo nang kaunti.',
     entries: [
       [
@@ -157,7 +157,7 @@ export const TEACHERS_VILLAGE: StrayStory[] = [
     marks: 'Itim ang likod at tenga. Berdeng collar mula sa TODA.',
     pin: teachersWest(14.64415, 121.05655),
     since: days(190),
-    meals: 36,
+    meals: 14,
     conditions: ['collared'],
     note: 'Alaga ng buong pila ng tricycle. Sumasakay sa sidecar pero never nagbayad.',
     poll: { Boundary: 11, Barya: 7, Angkas: 4 },
@@ -183,7 +183,7 @@ export const TEACHERS_VILLAGE: StrayStory[] = [
     marks: 'Payat, malapad ang tenga.',
     pin: teachersWest(14.64102, 121.05598),
     since: days(12),
-    meals: 16,
+    meals: 6,
     conditions: ['nursing', 'thin'],
     note: 'May apat na tuta sa bakanteng lote, sa ilalim ng mga saging. Huwag lapitan ang mga tuta. Doble ang kailangan niyang pagkain.',
     entries: [
@@ -204,7 +204,7 @@ export const TEACHERS_VILLAGE: StrayStory[] = [
     marks: 'Batik-batik na parang nahulugan ng barya.',
     pin: teachersWest(14.64268, 121.05712),
     since: days(88),
-    meals: 22,
+    meals: 8,
     note: 'Bantay ng sari-sari store sa kanto. Tumatahol ng isa kapag may "pabili po".',
     entries: [
       [
@@ -238,7 +238,7 @@ export const TEACHERS_VILLAGE: StrayStory[] = [
     marks: 'Tostado ang nguso.',
     pin: teachersWest(14.64521, 121.05572),
     since: days(110),
-    meals: 18,
+    meals: 7,
     note: 'Nakumpleto ang siyam na araw ng nobena. Tulog sa lahat ng siyam.',
     entries: [
       [
