@@ -46,6 +46,8 @@ export const noteEditSchema = z.object({ note: optionalText(TEXT_LIMITS.note).un
 /** GET /dogs/:id/activities */
 export const activityQuerySchema = pageQuerySchema.extend({
   type: commaSeparated(setOf(z.enum(ACTIVITY_TYPES))).optional(),
+  /** Only the "Safe with me" entries, of those that the caller may see. */
+  withMe: z.stringbool().optional(),
 });
 
 export const activitySchema = z.object({
@@ -61,6 +63,7 @@ export const activitySchema = z.object({
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   barangay: z.string().nullable(),
+  city: z.string().nullable(),
   at: z.string(),
   by: z.string().nullable(),
   mine: z.boolean(),

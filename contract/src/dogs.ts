@@ -19,6 +19,7 @@ import {
   wholePinOrNone,
 } from './fields';
 import { LAST_NUMBERED_PAGE, TEXT_LIMITS } from './limits';
+import { barangaySchema } from './places';
 import { pollSchema } from './polls';
 import {
   COAT_COLOURS,
@@ -131,6 +132,8 @@ export const profileSchema = dogSchema.extend({
   poll: pollSchema.nullable(),
   trail: z.array(trailPointSchema),
   ownerPetId: z.string().optional(),
+  /** The barangay in which the trail starts, for the owner to correct. */
+  startBarangay: barangaySchema.optional(),
   firstNote: z.object({ text: z.string(), at: z.string(), by: z.string().nullable() }).nullable(),
   life: lifeSchema,
   sightings: z.number(),

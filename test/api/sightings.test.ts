@@ -28,6 +28,18 @@ const listedIn = async ({ barangayCode }: { barangayCode: string }) =>
   idsOf(await nobody.list(`/dogs?barangay=${barangayCode}`));
 
 describe('the trail', () => {
+  it('tells the owner the barangay of its start, wherever it has led since', async () => {
+    const { owner, finder, pet } = await missingPet();
+    await finder.see(pet, freshPlace());
+    expect((await owner.profile(pet)).startBarangay).toMatchObject({ code: pet.barangayCode });
+  });
+
+  it("puts no condition badge on somebody's pet", async () => {
+    const { finder, pet } = await missingPet();
+    const sighting = await finder.see(pet, { conditions: ['mange'] });
+    expect([sighting.conditions, (await nobody.profile(pet)).conditions]).toEqual([[], []]);
+  });
+
   it('runs from the last-seen pin by time, through every barangay that lists the pet', async () => {
     const { owner, finder, pet } = await missingPet({ lastSeenAt: ago(9 * HOUR_MS) });
     const [market, plaza] = [freshPlace(), freshPlace()];
@@ -152,6 +164,14 @@ describe('"Safe with me"', () => {
       await expect(outsider.get(`/media/${photoKey}`)).rejects.toThrow('404');
     }
     await expect(follower.delete(`/activities/${entry.id}`)).rejects.toThrow('404');
+  });
+
+  it('can be listed apart from the sightings around it, with its city', async () => {
+    const { owner, finder, pet } = await missingPet();
+    const { id } = await finder.see(pet, { withMe: true, at: ago(HOUR_MS) });
+    await finder.see(pet);
+    expect(await owner.activity(pet, '?withMe=true')).toMatchObject([{ id, city: 'Quezon City' }]);
+    expect(await nobody.activity(pet, '?withMe=true')).toEqual([]);
   });
 
   it('stays out of the summary when a public entry has it worked out again', async () => {

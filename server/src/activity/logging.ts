@@ -41,7 +41,8 @@ async function toRecord(
     at: happenedAt(input.at, ctx.clock.now()),
     note: publicText(dog, input.note),
     photoKeys: photoKeysIn(input),
-    conditions: input.conditions,
+    // A passer-by's guess is no badge for somebody's pet.
+    conditions: dog.kind === 'stray' ? input.conditions : null,
     pin: pin && (await placePin(ctx.db, pin)),
     withMe: input.withMe ?? false,
     isCheckIn: type !== 'tagNote' && !input.withMe,

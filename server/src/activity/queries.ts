@@ -45,6 +45,7 @@ export interface EntryCursor {
 export interface EntryFilter {
   dogId: string;
   types?: ActivityType[];
+  onlyWithMe?: boolean;
   viewerId: string | null;
   viewerIsOwner: boolean;
   mutedIds: string[];
@@ -108,6 +109,7 @@ export function selectEntries(
     where dog_id = ${filter.dogId} and not deleted and ${ofType}
       and (not with_me or ${filter.viewerIsOwner} or created_by = ${filter.viewerId})
       and (created_by = any(${filter.mutedIds})) is not true
+      ${when(filter.onlyWithMe, () => sql`and with_me and type = 'sighting'`)}
       ${when(filter.cursor, ({ at, seq }) => sql`and (at, seq) < (${at}, ${seq})`)}
     order by at desc, seq desc ${PAGE_LIMIT}`;
 

@@ -35,6 +35,7 @@ export function toActivity(
     lat: row.lat,
     lng: row.lng,
     barangay: row.barangayCode && barangayOf(row.barangayCode).name,
+    city: row.barangayCode && barangayOf(row.barangayCode).city,
     at: row.at,
     by: shownAuthor(dog, authorName),
     mine: row.createdBy === viewer?.id,
@@ -48,12 +49,13 @@ export async function listActivity(
   ctx: Context,
   viewer: Caller | null,
   dogId: string,
-  query: { type?: ActivityType[]; after?: string },
+  query: { type?: ActivityType[]; withMe?: boolean; after?: string },
 ): Promise<Page<Activity>> {
   const dog = await findVisibleDog(ctx, dogId, viewer);
   const rows = await selectEntries(ctx.db, {
     dogId,
     types: query.type,
+    onlyWithMe: query.withMe,
     viewerId: viewer?.id ?? null,
     viewerIsOwner: dog.createdBy === viewer?.id,
     mutedIds: mutedOn(dog, viewer),

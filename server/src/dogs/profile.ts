@@ -13,10 +13,12 @@ import { selectProfile, type ProfileRow } from './profileQuery';
 function toProfile(row: ProfileRow, viewer: Caller | null, now: Date): Profile {
   const { poll, firstNote } = row;
   const mine = row.createdBy === viewer?.id;
+  const start = row.trail?.[0];
   return {
     ...toDog(row, viewer, now),
     mine,
     ...(mine && row.ownerPetId ? { ownerPetId: row.ownerPetId } : {}),
+    ...(mine && start ? { startBarangay: barangayOf(start.code) } : {}),
     following: row.following,
     poll: poll && { ...poll, closesAt: inUtc(poll.closesAt) },
     trail: (row.trail ?? []).map(({ id, lat, lng, at, code }) => ({

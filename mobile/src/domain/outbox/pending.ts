@@ -79,6 +79,7 @@ export function pendingEntry(item: OutboxItem): MaybePending<Activity> | null {
     lat: body.lat ?? null,
     lng: body.lng ?? null,
     barangay: item.barangay?.name ?? null,
+    city: item.barangay?.city ?? null,
     at: body.at ?? item.queuedAt,
     by: null,
     mine: true,
