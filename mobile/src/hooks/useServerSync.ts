@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import type { OutboxItem } from '@/domain/outbox/items';
-import type { Verdict } from '@/domain/outbox/verdict';
+import { objectionIn, type Verdict } from '@/domain/outbox/verdict';
 import { refusalText } from '@/i18n/errorText';
 import { showToast } from '@/platform/toast';
 import { forgetReplies, replies } from '@/services/cache/client';
@@ -12,8 +12,7 @@ import { onBackOnline } from '@/stores/connection';
 import { isSignedIn, useSessionStore } from '@/stores/session';
 
 function announceObjection(item: OutboxItem, verdict: Verdict): void {
-  if (verdict.outcome === 'sent') return;
-  const objection = verdict.outcome === 'refused' ? verdict.objection : verdict.progress.objection;
+  const objection = objectionIn(verdict);
   if (objection && objection.code !== item.objection?.code)
     showToast({ message: refusalText(objection), tone: 'missing' });
 }

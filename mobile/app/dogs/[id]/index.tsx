@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StrayProfile } from '@/components/profile/StrayProfile';
+import { DogProfile } from '@/components/profile/DogProfile';
 import { WithDog } from '@/components/profile/WithDog';
 
 export default function ProfileRoute(): ReactElement {
   const { t } = useTranslation();
   return (
-    <WithDog title={t('profile.title')}>{(dog) => <StrayProfile key={dog.id} dog={dog} />}</WithDog>
+    <WithDog title={t('profile.title')}>{(dog) => <DogProfile key={dog.id} dog={dog} />}</WithDog>
   );
 }

@@ -29,6 +29,7 @@ export function CareSheet(host: EntrySheetHost): ReactElement {
             control={control}
             name="note"
             optional
+            hint={host.dog.kind === 'missingPet' ? t('sighting.maskHint') : undefined}
             placeholder={t('activity.careExample')}
           />
         </>

@@ -12,9 +12,12 @@ import { useNoteEdit } from '@/hooks/useEntryActions';
 
 export function EditNoteSheet({
   entry,
+  masked,
   onClose,
 }: {
   entry: Entry;
+  /** On a missing pet, the server hides contact details. */
+  masked: boolean;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +39,7 @@ export function EditNoteSheet({
       onClose={onClose}
       footer={<Button label={t('common.save')} busy={edit.isPending} onPress={save} />}
     >
-      <NoteField control={control} name="note" />
+      <NoteField control={control} name="note" hint={masked ? t('sighting.maskHint') : undefined} />
       <FailureNotice error={edit.error} />
     </Sheet>
   );

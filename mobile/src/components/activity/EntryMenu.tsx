@@ -2,6 +2,7 @@ import type { Profile } from '@kapitaso/contract/dogs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotMyDogDialog } from '@/components/missing/owner/NotMyDogDialog';
 import { PostOptions } from '@/components/reports/PostOptions';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
@@ -20,11 +21,25 @@ interface EntryMenuProps {
 export function EntryMenu({ dog, entry, onClose }: EntryMenuProps): ReactElement {
   const { t } = useTranslation();
   const { retract } = useEntryActions(dog);
-  const [step, setStep] = useState<'menu' | 'edit' | 'delete'>('menu');
+  const [step, setStep] = useState<'menu' | 'edit' | 'delete' | 'dismiss'>('menu');
 
-  if (!entry.mine)
-    return <PostOptions dog={dog} post={{ activityId: entry.id }} onClose={onClose} />;
-  if (step === 'edit') return <EditNoteSheet entry={entry} onClose={onClose} />;
+  if (step === 'dismiss')
+    return <NotMyDogDialog dog={dog} activityId={entry.id} onClose={onClose} />;
+  if (!entry.mine) {
+    return (
+      <PostOptions dog={dog} post={{ activityId: entry.id }} onClose={onClose}>
+        {dog.mine && dog.kind === 'missingPet' && entry.type === 'sighting' && (
+          <ListRow
+            icon="close-circle"
+            title={t('sighting.dismiss.action')}
+            onPress={() => setStep('dismiss')}
+          />
+        )}
+      </PostOptions>
+    );
+  }
+  if (step === 'edit')
+    return <EditNoteSheet entry={entry} masked={dog.kind === 'missingPet'} onClose={onClose} />;
   if (step === 'delete') {
     const onPress = (): void => {
       retract(entry.id);

@@ -14,7 +14,8 @@ export function PlaceField<Values extends FieldValues, Output>({
   control,
   name,
   label,
-}: Bound<Values, Output> & { label?: string }): ReactElement {
+  hint,
+}: Bound<Values, Output> & { label?: string; hint?: string }): ReactElement {
   const { t } = useTranslation();
   const {
     field: { value, onChange },
@@ -24,7 +25,7 @@ export function PlaceField<Values extends FieldValues, Output>({
   const place: Place | null = value;
 
   return (
-    <Field label={label ?? t('place.label')} error={fieldState.error?.message}>
+    <Field label={label ?? t('place.label')} hint={hint} error={fieldState.error?.message}>
       {place ? (
         <RowGroup>
           <ListRow

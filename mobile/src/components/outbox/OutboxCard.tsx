@@ -19,6 +19,7 @@ import { useTimeWords } from '@/hooks/useTimeWords';
 import { refusalText } from '@/i18n/errorText';
 import { copyText } from '@/platform/sharing';
 import { showToast } from '@/platform/toast';
+import { useOwnPet } from '@/stores/private/pets';
 
 function kindOf(item: OutboxItem, t: TFunction): string {
   if (item.kind === 'activity') return t(`activity.types.${item.body.type}`);
@@ -43,6 +44,9 @@ export function OutboxCard({
   const signInHelps = objection?.code === 'signInRequired' || objection?.code === 'dailyTagLimit';
   const refusedTag =
     refused && item.kind === 'dog' && item.body.kind !== 'missingPet' ? item : null;
+  const refusedPet = useOwnPet(
+    refused && 'ownerPetId' in item.body ? item.body.ownerPetId : undefined,
+  );
 
   async function replace(old: string): Promise<void> {
     const [photo] = await intake.take('gallery', 1);
@@ -102,6 +106,14 @@ export function OutboxCard({
             reopenTag(refusedTag);
             router.replace('/tag');
           }}
+        />
+      )}
+      {refusedPet && (
+        <Button
+          small
+          icon="create-outline"
+          label={t('outbox.editAgain')}
+          onPress={() => router.replace(`/pets/${refusedPet.id}/missing`)}
         />
       )}
       {refused && text ? (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useReportFate } from '@/components/missing/owner/useReportFate';
 import { Dialog } from '@/components/ui/Dialog';
 import type { PrivatePet } from '@/domain/pets';
 import { showToast } from '@/platform/toast';
@@ -14,6 +15,7 @@ interface DeletePetDialogProps {
 
 export function DeletePetDialog({ pet, onClose }: DeletePetDialogProps): ReactElement {
   const { t } = useTranslation();
+  const { settle, question } = useReportFate(pet);
 
   function deleteAndLeave(): void {
     onClose();
@@ -22,11 +24,14 @@ export function DeletePetDialog({ pet, onClose }: DeletePetDialogProps): ReactEl
     showToast({ message: t('pets.deleted', { name: pet.name }) });
   }
 
+  if (question) return question;
   return (
     <Dialog
       title={t('pets.deleteTitle', { name: pet.name })}
       body={t('pets.deleteBody')}
-      actions={[{ look: 'missing', label: t('common.delete'), onPress: deleteAndLeave }]}
+      actions={[
+        { look: 'missing', label: t('common.delete'), onPress: () => settle(deleteAndLeave) },
+      ]}
       onClose={onClose}
     />
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReportStanding } from '@/components/missing/owner/ReportStanding';
 import { NextReminder } from '@/components/reminders/NextReminder';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
@@ -64,6 +65,7 @@ export function OwnPetCard({ pet }: { pet: PrivatePet }): ReactElement {
             </Row>
           </Column>
         </Row>
+        <ReportStanding pet={pet} />
         <NextReminder petId={pet.id} />
       </Touchable>
     </Card>

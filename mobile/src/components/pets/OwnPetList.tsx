@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { OtherReports } from '@/components/missing/owner/OtherReports';
 import { AddRow } from '@/components/ui/AddRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fact } from '@/components/ui/Fact';
@@ -23,6 +24,7 @@ export function OwnPetList(): ReactElement {
 
   return (
     <ScrollView contentContainerStyle={{ flexGrow: 1, gap: space.md, padding: space.lg }}>
+      <OtherReports />
       {living.length === 0 ? (
         <EmptyState
           picture="pets"

@@ -3,12 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/frame/Screen';
+import { OwnReportRow } from '@/components/missing/owner/OwnReportRow';
 import { Agenda } from '@/components/reminders/Agenda';
 import { AddRow } from '@/components/ui/AddRow';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import type { PrivatePet } from '@/domain/pets';
+import { useOpenReport } from '@/hooks/useOwnReports';
 
 import { AboutPet } from './AboutPet';
 import { BirthdayTiles } from './BirthdayTiles';
@@ -18,6 +20,7 @@ import { PetPortrait } from './PetPortrait';
 export function OwnPetScreen({ pet }: { pet: PrivatePet }): ReactElement {
   const { t } = useTranslation();
   const [deleting, setDeleting] = useState(false);
+  const report = useOpenReport(pet);
   const edit = (): void => router.navigate(`/pets/${pet.id}/edit`);
 
   return (
@@ -27,13 +30,18 @@ export function OwnPetScreen({ pet }: { pet: PrivatePet }): ReactElement {
       action={<IconButton look="tinted" icon="pencil" label={t('pets.editTitle')} onPress={edit} />}
       footer={
         <Button
-          look="destructive"
+          look={report ? 'missing' : 'destructive'}
           icon="megaphone"
-          label={t('pets.reportMissing')}
-          onPress={() => router.navigate(`/pets/${pet.id}/missing`)}
+          label={t(report ? 'missing.own.view' : 'pets.reportMissing')}
+          onPress={() =>
+            router.navigate(
+              report?.status === 'missing' ? `/dogs/${report.id}` : `/pets/${pet.id}/missing`,
+            )
+          }
         />
       }
     >
+      {report && <OwnReportRow report={report} />}
       <PetPortrait pet={pet} onAddPhoto={edit} />
       {pet.birthday ? (
         <BirthdayTiles name={pet.name} birthday={pet.birthday} />

@@ -12,6 +12,7 @@ import type { Place } from '@/domain/formFields';
 import type { TagDraft } from '@/domain/tagForm';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useEntryActions } from '@/hooks/useEntryActions';
+import { sendSighting } from '@/hooks/useSightingReceipt';
 
 interface SameDogSheetProps {
   dog: Dog;
@@ -22,12 +23,8 @@ interface SameDogSheetProps {
 }
 
 const BY_KIND = {
-  stray: { type: 'tagNote', explanation: 'tagging.sameStray', action: 'tagging.addToProfile' },
-  missingPet: {
-    type: 'sighting',
-    explanation: 'tagging.sameMissing',
-    action: 'tagging.sendSighting',
-  },
+  stray: { explanation: 'tagging.sameStray', action: 'tagging.addToProfile' },
+  missingPet: { explanation: 'tagging.sameMissing', action: 'tagging.sendSighting' },
 } as const;
 
 /** Turns a tag into an entry on a dog already known. A typed name and marks join the note. */
@@ -39,7 +36,7 @@ export function SameDogSheet({
   onClose,
 }: SameDogSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { type, explanation, action } = BY_KIND[dog.kind];
+  const { explanation, action } = BY_KIND[dog.kind];
   const [note, name, marks] = [draft.note, draft.name, draft.marks].map((typed) =>
     cleanText(typed ?? ''),
   );
@@ -54,7 +51,9 @@ export function SameDogSheet({
   const { log } = useEntryActions(dog);
 
   const submit = submitOnce((entry) => {
-    log({ ...entry, type, place, photoKeys: draft.photoKeys, conditions: draft.conditions });
+    const seen = { ...entry, place, photoKeys: draft.photoKeys };
+    if (dog.kind === 'stray') log({ ...seen, type: 'tagNote', conditions: draft.conditions });
+    else sendSighting(dog, { ...seen, at: new Date().toISOString(), withMe: false });
     onClose();
     onMerged();
   });
@@ -66,7 +65,12 @@ export function SameDogSheet({
       footer={<Button label={t(action)} onPress={submit} />}
     >
       <Notice text={t(explanation)} />
-      <NoteField control={control} name="note" optional />
+      <NoteField
+        control={control}
+        name="note"
+        optional
+        hint={dog.kind === 'missingPet' ? t('sighting.maskHint') : undefined}
+      />
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ export type Write = { dogId: string; dogName: string | null } & (
   | { kind: 'dog'; body: NewDog; barangay: Barangay }
   | { kind: 'activity'; body: NewActivity; barangay?: Barangay }
   | { kind: 'retraction'; body: { clientId: string; activityId: string } }
+  | { kind: 'withdrawal'; body: { clientId: string } }
   | { kind: 'remembrance'; body: NewRemembrance }
   | { kind: 'report'; body: NewReport }
 );

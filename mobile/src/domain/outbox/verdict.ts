@@ -11,6 +11,12 @@ export type Verdict =
   | { outcome: 'refused'; objection: Objection }
   | { outcome: 'waiting'; progress: Partial<Progress> };
 
+/** The server's reason, where it has dropped an item or holds it up. */
+export function objectionIn(verdict: Verdict): Objection | null | undefined {
+  if (verdict.outcome === 'sent') return null;
+  return verdict.outcome === 'refused' ? verdict.objection : verdict.progress.objection;
+}
+
 const FINAL_STATUSES = [403, 404, 413, 422];
 const LONGEST_BACKOFF_MS = 5 * MINUTE_MS;
 
@@ -44,6 +50,7 @@ export function judgeFailure(
   if (code === 'photoUnknown' && photosOf(item).some(isDevicePhoto)) return wait({ uploaded: {} });
   // A taken id is this same record, sent before the session changed.
   if (status === 409) return { outcome: 'sent' };
-  if (status === 404 && item.kind === 'retraction') return { outcome: 'sent' };
+  const takesBack = item.kind === 'retraction' || item.kind === 'withdrawal';
+  if (status === 404 && takesBack) return { outcome: 'sent' };
   return FINAL_STATUSES.includes(status) ? { outcome: 'refused', objection } : wait();
 }

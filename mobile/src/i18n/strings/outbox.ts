@@ -50,5 +50,6 @@ export const outbox = {
     remembrance: ['Remembrance', 'Mensahe ng pag-alaala'],
     report: ['Report', 'Report'],
     retraction: ['Deleting an entry', 'Pagbura ng tala'],
+    withdrawal: ['Withdrawing a report', 'Pagbawi ng report'],
   },
 } as const satisfies Strings;

@@ -4,6 +4,7 @@ import { createActivity, deleteActivity } from '@/services/activity';
 import { write } from '@/services/api';
 import { refreshDog, rememberNewDog, rememberNewEntry } from '@/services/cache/dogs';
 import { createDog, dogPath } from '@/services/dogs';
+import { withdrawReport } from '@/services/missingPets';
 
 /** Sends one item whose photos are uploaded, and brings the cache up to date with it. */
 export async function deliver(item: OutboxItem): Promise<void> {
@@ -20,6 +21,9 @@ export async function deliver(item: OutboxItem): Promise<void> {
       return void refreshDog(dogId);
     case 'retraction':
       await deleteActivity(item.body.activityId);
+      return refreshDog(dogId);
+    case 'withdrawal':
+      await withdrawReport(dogId);
       return refreshDog(dogId);
     case 'remembrance':
       await write('POST', `${dogPath(dogId)}/memorial/messages`, item.body);

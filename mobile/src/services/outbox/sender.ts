@@ -62,6 +62,16 @@ export function onVerdict(listener: VerdictListener): () => void {
   return () => listeners.delete(listener);
 }
 
+/** Posts a write, and hears what becomes of it for as long as the app runs. */
+export function postAndFollow(write: Write, listener: (verdict: Verdict) => void): void {
+  const stop = onVerdict(({ id }, verdict) => {
+    if (id !== write.body.clientId) return;
+    if (verdict.outcome !== 'waiting') stop();
+    listener(verdict);
+  });
+  post(write);
+}
+
 /** Sends whenever there is a new reason to think that it will work. */
 export function keepOutboxMoving(): () => void {
   void sendOutboxNow();

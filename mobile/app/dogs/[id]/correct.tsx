@@ -1,0 +1,21 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CorrectReport } from '@/components/missing/reporting/CorrectReport';
+import { WithDog } from '@/components/profile/WithDog';
+
+export default function CorrectReportRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <WithDog title={t('missing.correct.title')}>
+      {(dog) =>
+        dog.mine && dog.kind === 'missingPet' && !dog.pending ? (
+          <CorrectReport key={dog.id} dog={dog} />
+        ) : (
+          <Redirect href={`/dogs/${dog.id}`} />
+        )
+      }
+    </WithDog>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Dog } from '@kapitaso/contract/dogs';
+import type { ReactElement } from 'react';
+
+import { Fact } from '@/components/ui/Fact';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+
+export function PetDescription({ pet }: { pet: Pick<Dog, 'description' | 'marks'> }): ReactElement {
+  return (
+    <Column gap="sm">
+      <Text variant="prose" selectable>
+        {pet.description}
+      </Text>
+      {pet.marks ? <Fact icon="finger-print" text={pet.marks} /> : null}
+    </Column>
+  );
+}

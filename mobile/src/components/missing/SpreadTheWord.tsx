@@ -1,0 +1,31 @@
+import type { Profile } from '@kapitaso/contract/dogs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
+import { usePoster } from '@/hooks/useMissingPet';
+import { useShareDog } from '@/hooks/useShareDog';
+
+interface SpreadTheWordProps {
+  dog: Profile;
+  message: string;
+  onUpdate: () => void;
+}
+
+const LOOK = { small: true, fill: true, look: 'secondary' } as const;
+
+export function SpreadTheWord({ dog, message, onUpdate }: SpreadTheWordProps): ReactElement {
+  const { t } = useTranslation();
+  const share = useShareDog(dog.id, message);
+  const openPoster = usePoster(dog.id);
+  return (
+    <Row wrap>
+      <Button {...LOOK} icon="share-social" label={t('missing.shareLink')} onPress={share} />
+      <Button {...LOOK} icon="print" label={t('missing.poster')} onPress={openPoster} />
+      {dog.mine && (
+        <Button {...LOOK} icon="megaphone" label={t('missing.update.post')} onPress={onUpdate} />
+      )}
+    </Row>
+  );
+}

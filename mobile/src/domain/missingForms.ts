@@ -1,0 +1,97 @@
+import { newActivitySchema } from '@kapitaso/contract/activity';
+import { maskContacts } from '@kapitaso/contract/contactMask';
+import { newMissingPetSchema, type NewMissingPet, type Profile } from '@kapitaso/contract/dogs';
+import { requiredText } from '@kapitaso/contract/fields';
+import { MINUTE_MS, TEXT_LIMITS } from '@kapitaso/contract/limits';
+import type { Barangay } from '@kapitaso/contract/places';
+import { z } from 'zod';
+
+import { formProblem, photosField, placeField, requiredPhotosField } from './formFields';
+import type { PrivatePet } from './pets';
+
+/** A time that is read off the clock when the form is sent, however old its draft is. */
+export const NOW = 'now';
+
+/** A time that the server gave may be a little ahead of this phone's clock. */
+const CLOCK_SLACK_MS = 5 * MINUTE_MS;
+
+const seenAtField = z
+  .string()
+  .nullable()
+  .refine((at): boolean => at !== null, formProblem('required'))
+  .pipe(z.string())
+  .transform((at) => (at === NOW ? new Date().toISOString() : at))
+  .refine((at) => Date.parse(at) <= Date.now() + CLOCK_SLACK_MS, formProblem('futureDate'));
+
+/** Its output is exactly what becomes public. */
+export const missingFormSchema = newMissingPetSchema
+  .pick({ name: true, sex: true, colours: true, marks: true, description: true })
+  .extend({ photoKeys: requiredPhotosField, place: placeField, lastSeenAt: seenAtField })
+  .transform(({ name, sex, colours, marks, description, ...rest }) => ({
+    ...rest,
+    name: maskContacts(name),
+    sex: sex ?? 'unknown',
+    colours: colours ?? [],
+    marks: marks ? maskContacts(marks) : null,
+    description: maskContacts(description),
+  }));
+
+export type MissingDraft = z.input<typeof missingFormSchema>;
+export type MissingDetails = z.output<typeof missingFormSchema>;
+
+export function draftFromPet(pet: PrivatePet): MissingDraft {
+  const { name, photo, sex, colours, marks, breed } = pet;
+  return {
+    name,
+    sex,
+    colours,
+    marks,
+    description: breed,
+    photoKeys: photo ? [photo] : [],
+    place: null,
+    lastSeenAt: NOW,
+  };
+}
+
+export function draftFromRefused(body: NewMissingPet, barangay: Barangay): MissingDraft {
+  return { ...body, place: { lat: body.lat, lng: body.lng, barangay } };
+}
+
+/** The owner corrects their own pin and time, which start the trail, and not a sighting's. */
+export function draftFromProfile(pet: Profile): MissingDraft {
+  const { sex, colours, marks, photoKeys, startBarangay: barangay } = pet;
+  const [start] = pet.trail;
+  return {
+    name: pet.name ?? '',
+    sex,
+    colours,
+    marks,
+    description: pet.description ?? '',
+    photoKeys,
+    place: start && barangay ? { lat: start.lat, lng: start.lng, barangay } : null,
+    lastSeenAt: start?.at ?? null,
+  };
+}
+
+export const sightingFormSchema = z.object({
+  place: placeField,
+  at: seenAtField,
+  withMe: z.boolean(),
+  note: newActivitySchema.shape.note,
+  photoKeys: photosField,
+});
+export type Sighting = z.output<typeof sightingFormSchema>;
+
+export const BLANK_SIGHTING: z.input<typeof sightingFormSchema> = {
+  place: null,
+  at: NOW,
+  withMe: false,
+  note: '',
+  photoKeys: [],
+};
+
+export const ownerUpdateSchema = z.object({
+  type: z.literal('tagNote'),
+  note: requiredText(TEXT_LIMITS.note),
+  photoKeys: photosField,
+});

@@ -1,0 +1,98 @@
+import type { Activity } from '@kapitaso/contract/activity';
+import type { Dog, NearbyDog } from '@kapitaso/contract/dogs';
+import type { Page } from '@kapitaso/contract/fields';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { MaybePending } from '@/domain/outbox/pending';
+import { confirmByTouch } from '@/platform/haptics';
+import { newId } from '@/platform/ids';
+import { openOutside } from '@/platform/links';
+import { showToast } from '@/platform/toast';
+import { replies } from '@/services/cache/client';
+import { forgetDog, refreshDog } from '@/services/cache/dogs';
+import { keys } from '@/services/cache/keys';
+import {
+  dismissSighting,
+  fetchFinderReports,
+  fetchLookAlikes,
+  markFound,
+  withdrawReport,
+} from '@/services/missingPets';
+import { post } from '@/services/outbox/sender';
+import { discardFromOutbox } from '@/stores/outbox';
+import { updatePet, useOwnPets } from '@/stores/private/pets';
+
+import { useLanguage } from './useLanguage';
+import { usePublicUrl } from './useServerInfo';
+
+type Action = UseMutationResult<unknown, Error, void>;
+
+export function useLookAlikes(dogId: string): UseQueryResult<Page<NearbyDog>> {
+  return useQuery({
+    queryKey: [...keys.dogLists, 'lookAlikes', dogId],
+    queryFn: () => fetchLookAlikes(dogId),
+  });
+}
+
+/** The "Safe with me" entries, newest first. */
+export function useFinderReports(dogId: string): Activity[] {
+  const { data } = useQuery({
+    queryKey: [...keys.dog(dogId), 'finderReports'],
+    queryFn: () => fetchFinderReports(dogId),
+    staleTime: 0,
+  });
+  return data?.items ?? [];
+}
+
+export function useMarkFound(dogId: string, onDone: () => void): Action {
+  return useMutation({
+    mutationFn: () => markFound(dogId),
+    onSuccess: (profile) => {
+      replies.setQueryData(keys.profile(dogId), profile);
+      void refreshDog(dogId);
+      confirmByTouch();
+      onDone();
+    },
+  });
+}
+
+export function useWithdrawal(report: MaybePending<Dog>, onDone: () => void): Action {
+  const { t } = useTranslation();
+  const { id: dogId, name: dogName } = report;
+  const pet = useOwnPets().find(({ publicDogId }) => publicDogId === dogId);
+  return useMutation({
+    mutationFn: async () => {
+      if (!report.pending) return withdrawReport(dogId);
+      discardFromOutbox(dogId);
+      // A report that looks unsent may be on its way, or its reply lost.
+      post({ kind: 'withdrawal', dogId, dogName, body: { clientId: newId() } });
+    },
+    onSuccess: () => {
+      if (pet) updatePet(pet.id, { publicDogId: null });
+      onDone();
+      forgetDog(dogId);
+      showToast({ message: t('missing.withdraw.done') });
+    },
+  });
+}
+
+export function useDismissal(dogId: string, activityId: string, onDone: () => void): Action {
+  return useMutation({
+    mutationFn: () => dismissSighting(activityId),
+    onSuccess: () => refreshDog(dogId).then(onDone),
+  });
+}
+
+/** Gives a function that opens the printable poster, in the app's language. */
+export function usePoster(dogId: string): () => Promise<void> {
+  const { t } = useTranslation();
+  const url = `${usePublicUrl()}/d/${dogId}/poster.pdf?lang=${useLanguage()}`;
+  return () =>
+    openOutside(url).catch(() => showToast({ message: t('errors.unexpected'), tone: 'missing' }));
+}

@@ -1,0 +1,49 @@
+import type { Dog } from '@kapitaso/contract/dogs';
+import { create } from 'zustand';
+
+import { pinOf } from '@/domain/formFields';
+import type { Sighting } from '@/domain/missingForms';
+import type { Verdict } from '@/domain/outbox/verdict';
+import { i18n } from '@/i18n/setup';
+import { confirmByTouch } from '@/platform/haptics';
+import { newId } from '@/platform/ids';
+import { showToast } from '@/platform/toast';
+import { postAndFollow } from '@/services/outbox/sender';
+
+export interface SightingReceipt {
+  sightingId: string;
+  dogId: string;
+  withMe: boolean;
+  verdict: Verdict;
+}
+
+/** What has become of the sighting just sent, until its sender has seen enough. */
+export const useSightingReceipt = create<SightingReceipt | null>(() => null);
+
+export function closeReceipt(): void {
+  useSightingReceipt.setState(null, true);
+}
+
+export function sendSighting(pet: Dog, { place, ...sighting }: Sighting): void {
+  const sightingId = newId();
+  const show = (verdict: Verdict): void =>
+    useSightingReceipt.setState({ sightingId, dogId: pet.id, withMe: sighting.withMe, verdict });
+
+  show({ outcome: 'waiting', progress: {} });
+  postAndFollow(
+    {
+      kind: 'activity',
+      dogId: pet.id,
+      dogName: pet.name,
+      barangay: place.barangay,
+      body: { ...sighting, ...pinOf(place), type: 'sighting', clientId: sightingId },
+    },
+    (verdict) => {
+      const isShown = useSightingReceipt.getState()?.sightingId === sightingId;
+      if (isShown) show(verdict);
+      if (verdict.outcome !== 'sent') return;
+      confirmByTouch();
+      if (!isShown) showToast({ message: i18n.t('sighting.receipt.sent') });
+    },
+  );
+}
