@@ -3,6 +3,7 @@ import { buildArt } from './assets/art';
 import { buildBrand } from './assets/brand';
 import { buildFonts } from './assets/fonts';
 import { buildMarkers } from './assets/markers';
+import { buildPageAssets } from './assets/pages';
 
 const folder = (name: string): string =>
   fileURLToPath(new URL(`../mobile/assets/${name}`, import.meta.url));
@@ -13,3 +14,4 @@ await Promise.all([
   buildMarkers(folder('markers')),
   buildArt(folder('art')),
 ]);
+await buildPageAssets(folder(''));

@@ -1,5 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { FONT_CHARACTERS } from '@kapitaso/contract/typeface';
 import subsetFont from 'subset-font';
 
 const FACES = [
@@ -8,19 +9,13 @@ const FACES = [
   { family: 'Montserrat', style: 'Bold', weight: 700 },
 ];
 
-const range = (first: number, last: number): string =>
-  String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, step) => first + step));
-
-/** English and Filipino with their accents. The system's font draws anything else. */
-const CHARACTERS = `${range(0x20, 0x7e)}${range(0xc0, 0xff)}\u00a0\u202f¡¿©°·₱‘’“”–—…•`;
-
 const packaged = (family: string, path: string): Promise<Buffer> =>
   readFile(new URL(import.meta.resolve(`@expo-google-fonts/${family.toLowerCase()}/${path}`)));
 
 export async function buildFonts(folder: string): Promise<void> {
   for (const { family, style, weight } of FACES) {
     const whole = await packaged(family, `${weight}${style}/${family}_${weight}${style}.ttf`);
-    const subset = await subsetFont(whole, CHARACTERS, {
+    const subset = await subsetFont(whole, FONT_CHARACTERS, {
       targetFormat: 'sfnt',
       keepFeatures: ['kern', 'tnum'],
       noHinting: true,

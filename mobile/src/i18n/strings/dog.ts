@@ -1,19 +1,15 @@
+import { DOG_WORDS } from '@kapitaso/contract/dogWords';
+
 import type { Strings } from '@/i18n/pairs';
 
 export const dog = {
+  ...DOG_WORDS,
   unnamed: ['Unnamed', 'Wala pang pangalan'],
   unnamedVote: ['Unnamed – vote now', 'Wala pang pangalan – bumoto na'],
   photoOf: ['Photo of {{name}}', 'Litrato: {{name}}'],
   fed: ['Fed {{ago}}', 'Pinakain {{ago}}'],
   notFed: ['No feeding logged yet', 'Wala pang nagpapakain'],
   lastSeen: ['Last seen {{ago}}', 'Huling nakita {{ago}}'],
-  status: {
-    active: ['Aspin', 'Aspin'],
-    missing: ['Missing', 'Nawawala'],
-    found: ['Found', 'Nakauwi na'],
-    deceased: ['Passed away', 'Pumanaw na'],
-    hidden: ['Hidden', 'Nakatago'],
-  },
   fields: {
     name: ['Name', 'Pangalan'],
     sex: ['Sex', 'Kasarian'],
@@ -24,30 +20,4 @@ export const dog = {
     note: ['Note', 'Note'],
   },
   marksExample: ['White chest, torn left ear', 'Puting dibdib, punit ang kaliwang tainga'],
-  sex: { m: ['Male', 'Lalaki'], f: ['Female', 'Babae'], unknown: ['Not sure', 'Di sigurado'] },
-  colours: {
-    black: ['Black', 'Itim'],
-    brown: ['Brown', 'Brown'],
-    tan: ['Tan', 'Kayumanggi'],
-    cream: ['Cream', 'Krema'],
-    white: ['White', 'Puti'],
-    grey: ['Grey', 'Abuhin'],
-    brindle: ['Brindle', 'Tigre'],
-    spotted: ['Spotted', 'Batik-batik'],
-  },
-  temperament: {
-    friendly: ['Friendly', 'Maamo'],
-    shy: ['Shy', 'Mahiyain'],
-    wary: ['Wary', 'Mailap'],
-    aggressive: ['Aggressive', 'Matapang'],
-    unknown: ['Can’t tell', 'Di masabi'],
-  },
-  conditions: {
-    injured: ['Injured', 'May sugat'],
-    thin: ['Thin', 'Payat'],
-    mange: ['Mange', 'May galis'],
-    pregnant: ['Pregnant', 'Buntis'],
-    nursing: ['Nursing', 'Nagpapasuso'],
-    collared: ['Collared', 'May collar'],
-  },
 } as const satisfies Strings;
