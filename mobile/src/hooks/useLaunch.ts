@@ -10,7 +10,6 @@ import { fonts } from '@/design/tokens';
 import { replies, restoreReplies } from '@/services/cache/client';
 import { recoverCameraPhoto } from '@/services/devicePhotos';
 import { deviceStoresLoaded } from '@/stores/deviceStore';
-import '@/stores/private/pets';
 import '@/stores/searchSteps';
 
 import { followLanguage } from './useLanguage';

@@ -2,6 +2,7 @@ import { router, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { useIdleChores } from '@/hooks/useIdleChores';
+import { useReminderAlarms } from '@/hooks/useReminderAlarms';
 import { useServerSync } from '@/hooks/useServerSync';
 import { useSignInResumption } from '@/hooks/useSignInGate';
 import { useSessionStore } from '@/stores/session';
@@ -14,6 +15,7 @@ function returnToStart(): void {
 /** Every screen, and the work that goes on behind them all. */
 export function AppStack(): ReactElement {
   useServerSync();
+  useReminderAlarms();
   useIdleChores();
   useSignInResumption();
   useEffect(

@@ -13,6 +13,7 @@ import { STANDINGS, type AgendaItem } from '@/domain/reminders/reminder';
 import { useAgenda } from '@/hooks/useAgenda';
 
 import { AgendaRow } from './AgendaRow';
+import { AlertNotices } from './AlertNotices';
 
 const DONE_SHOWN = 3;
 
@@ -60,6 +61,7 @@ export function Agenda({ petId }: { petId: string }): ReactElement {
       {STANDINGS.map((standing) => (
         <Group key={standing} standing={standing} agenda={agenda} />
       ))}
+      {agenda.some(({ nextAt }) => nextAt) && <AlertNotices />}
       <AddRow
         label={t('reminders.add')}
         onPress={() => router.navigate(`/pets/${petId}/reminder`)}

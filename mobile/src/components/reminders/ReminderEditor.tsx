@@ -19,12 +19,12 @@ import type { PrivatePet } from '@/domain/pets';
 import { REPEATS } from '@/domain/reminders/calendar';
 import { reminderDraftOf, reminderDraftSchema } from '@/domain/reminders/draft';
 import { REMINDER_TYPES, type Reminder } from '@/domain/reminders/reminder';
-import { deleteWithUndo } from '@/hooks/reminderActions';
+import { deleteWithUndo, saveAndAsk } from '@/hooks/reminderActions';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useNow } from '@/hooks/useTimeWords';
-import { saveReminder } from '@/stores/private/reminders';
 
+import { AlertNotices } from './AlertNotices';
 import { ComingDates } from './ComingDates';
 import { REMINDER_LOOKS } from './looks';
 
@@ -50,7 +50,7 @@ export function ReminderEditor({ pet, saved }: ReminderEditorProps): ReactElemen
   });
 
   const save = submitOnce((details) => {
-    saveReminder(pet.id, details, saved?.id);
+    void saveAndAsk(pet.id, details, saved?.id);
     goBack();
   });
 
@@ -124,6 +124,7 @@ export function ReminderEditor({ pet, saved }: ReminderEditorProps): ReactElemen
         labelOf={(choice) => t(`reminders.repeats.${choice}`)}
       />
       {firstAt && repeat !== 'none' ? <ComingDates firstAt={firstAt} repeat={repeat} /> : null}
+      <AlertNotices inEditor />
     </Screen>
   );
 }

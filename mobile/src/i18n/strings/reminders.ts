@@ -53,10 +53,7 @@ export const reminders = {
   ],
   save: ['Save reminder', 'I-save ang paalala'],
   saved: ['Reminder saved', 'Na-save ang paalala'],
-  savedSilent: [
-    'Saved, but it won’t alert: notifications are off.',
-    'Na-save, pero hindi ito tutunog: naka-off ang notifications.',
-  ],
+  savedSilent: ['Saved, but notifications are off.', 'Na-save, pero naka-off ang notifications.'],
   delete: ['Delete reminder', 'Burahin ang paalala'],
   deleted: ['Reminder deleted', 'Nabura ang paalala'],
   alert: {
@@ -87,11 +84,19 @@ export const reminders = {
     'In a browser, reminders alert only while Kapitaso is open.',
     'Sa browser, lalabas lang ang mga paalala habang bukas ang Kapitaso.',
   ],
-  browserBlocked: [
-    'Reminders are saved, but they won’t alert you outside this tab. Allow notifications in the browser’s site settings.',
-    'Naka-save ang mga paalala, pero sa tab na ito lang lalabas. Payagan ang notifications sa site settings ng browser.',
+  silentInBrowser: [
+    'Reminders are saved, but they won’t alert you outside this tab.',
+    'Naka-save ang mga paalala, pero sa tab na ito lang lalabas.',
+  ],
+  allowInBrowser: [
+    'Allow notifications in the browser’s site settings.',
+    'Payagan ang notifications sa site settings ng browser.',
   ],
   exactTitle: ['Get reminders on time', 'Para sakto sa oras ang paalala'],
+  exactAgain: [
+    'Arriving late? Check “Alarms & reminders”.',
+    'Nahuhuli ba? Tingnan ang “Alarms & reminders”.',
+  ],
   exactBody: [
     'Android can hold a reminder for up to an hour unless Kapitaso is allowed under “Alarms & reminders”.',
     'Puwedeng mahuli nang hanggang isang oras ang paalala kung hindi pinapayagan ang Kapitaso sa “Alarms & reminders”.',
