@@ -39,8 +39,15 @@ const subscribeTo = (set) => (listener) => {
   return { remove: () => set.delete(listener) };
 };
 
-export const { AndroidImportance, SchedulableTriggerInputTypes } =
-  jest.requireActual('expo-notifications');
+// Written out, since the real module cannot load under the Android preset.
+export const AndroidImportance = { HIGH: 6 };
+export const SchedulableTriggerInputTypes = {
+  DATE: 'date',
+  DAILY: 'daily',
+  WEEKLY: 'weekly',
+  MONTHLY: 'monthly',
+  YEARLY: 'yearly',
+};
 
 export const addNotificationReceivedListener = subscribeTo(listeners.received);
 export const addNotificationResponseReceivedListener = subscribeTo(listeners.response);
