@@ -80,6 +80,12 @@ describe('importing boundaries', () => {
     expect(await nameAt(2.5, 0.5)).toBeNull();
   }, 60_000);
 
+  it('tells apart barangays the size of a city block', async () => {
+    const half = (corner) => [at(0, 0), corner, at(0.08, 0.08), at(0, 0)];
+    await load(lines(polygon(ALICIA, half(at(0.08, 0))), polygon(AMIHAN, half(at(0, 0.08)))));
+    expect([await nameAt(0.041, 0.04), await nameAt(0.04, 0.041)]).toEqual(['Alicia', 'Amihan']);
+  });
+
   it('keeps islands and holes', async () => {
     const mainland = [square(0, 0, 5), square(1, 1), square(3, 3)];
     await load(

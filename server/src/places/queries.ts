@@ -1,7 +1,12 @@
 import type { Bbox, Point } from '@kapitaso/contract/geo';
 
-import { sql, type Db } from '../db/database';
+import { sql, type Db, type Sql } from '../db/database';
 import { boxOf, pointOf } from '../db/geometry';
+
+/** `@>` takes an area under 1e-6 as zero, which in degrees is a whole city block, so magnify. */
+function holds(ring: Sql, spot: Sql): Sql {
+  return sql`polygon(path(${ring}) * point(1e5, 0)) @> (${spot} * point(1e5, 0))`;
+}
 
 /** The codes of the imported boundaries that hold a point. */
 export function selectBoundariesAround(db: Db, point: Point): Promise<string[]> {
@@ -9,7 +14,8 @@ export function selectBoundariesAround(db: Db, point: Point): Promise<string[]> 
   // Only `&&` can use the index.
   return db.column(sql`
     select code from boundaries
-    where outline && polygon(box(${spot})) and outline @> ${spot} and not ${spot} <@ any(holes)
+    where outline && polygon(box(${spot})) and ${holds(sql`outline`, spot)}
+      and not exists (select from unnest(holes) as hole where ${holds(sql`hole`, spot)})
     order by code`);
 }
 
