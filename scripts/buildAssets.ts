@@ -3,6 +3,7 @@ import { buildArt } from './assets/art';
 import { buildBrand } from './assets/brand';
 import { buildFonts } from './assets/fonts';
 import { buildMarkers } from './assets/markers';
+import { buildOrnaments } from './assets/ornaments';
 import { buildPageAssets } from './assets/pages';
 
 const folder = (name: string): string =>
@@ -13,5 +14,6 @@ await Promise.all([
   buildBrand(folder('brand')),
   buildMarkers(folder('markers')),
   buildArt(folder('art')),
+  buildOrnaments(folder('ornaments')),
 ]);
 await buildPageAssets(folder(''));

@@ -15,8 +15,15 @@ export const brand = {
   candle: '#F2B84B',
   flame: '#FFF1C2',
   scrim: 'rgba(8, 24, 30, 0.6)',
+  veil: 'rgba(255, 255, 255, 0.14)',
   photoShade: 'rgba(8, 24, 30, 0.85)',
   clear: 'rgba(8, 24, 30, 0)',
+} as const;
+
+/** Alaala's evening sky, from the top down. */
+export const duskSky = {
+  heights: [brand.dusk, brand.plum, '#6B4573'],
+  afterglow: ['rgba(214, 140, 124, 0)', 'rgba(214, 140, 124, 0.3)', 'rgba(240, 170, 120, 0.9)'],
 } as const;
 
 const day = {
@@ -41,6 +48,7 @@ const day = {
   missing: '#C62828',
   missingSoft: '#FFEDED',
   scrim: brand.scrim,
+  veil: brand.veil,
   onPhoto: brand.white,
 };
 
@@ -67,6 +75,7 @@ const night: Palette = {
   missing: '#FF9490',
   missingSoft: '#3F1D1F',
   scrim: brand.scrim,
+  veil: brand.veil,
   onPhoto: brand.white,
 };
 

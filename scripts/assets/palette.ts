@@ -16,4 +16,5 @@ export const GREEN = '#00785B';
 export const LEAF = '#4FAE7E';
 export const PLUM = '#4A2C52';
 export const MAUVE = '#6B4573';
+export const DUSK = '#2A1830';
 export const CANDLE = '#F2B84B';

@@ -1,5 +1,4 @@
 import type { Dog } from '@kapitaso/contract/dogs';
-import type { Bbox } from '@kapitaso/contract/geo';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
@@ -10,14 +9,12 @@ import { replies } from '@/services/cache/client';
 import { refreshDog } from '@/services/cache/dogs';
 import { keys } from '@/services/cache/keys';
 import { fetchFeed } from '@/services/dogs';
-import type { Interest } from '@/services/live';
+import { WHOLE_COUNTRY, type Interest } from '@/services/live';
 import { wasPostedHere } from '@/services/outbox/sender';
 import { useOutboxItems } from '@/stores/outbox';
 import { useIsSignedIn } from '@/stores/session';
 
 import { useLiveEvents } from './useLiveEvents';
-
-const WHOLE_COUNTRY: Bbox = [112, 3, 128, 22];
 
 export interface DogFeed {
   dogs: MaybePending<Dog>[];

@@ -1,3 +1,4 @@
+import type { Bbox } from '@kapitaso/contract/geo';
 import { MOST_WATCHED_DOGS } from '@kapitaso/contract/limits';
 import type {
   AlertEvent,
@@ -13,6 +14,8 @@ import { onBackOnline } from '@/stores/connection';
 import { currentToken, useSessionStore } from '@/stores/session';
 
 export type Interest = Pick<Subscription, 'dogIds' | 'bbox' | 'barangay'>;
+
+export const WHOLE_COUNTRY: Bbox = [112, 3, 128, 22];
 
 /** `reconnected` means that events may have been missed: refetch. */
 export type LiveEvent = DogEvent | AlertEvent | { type: 'reconnected' };

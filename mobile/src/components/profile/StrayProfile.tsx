@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { CareSheet } from '@/components/activity/CareSheet';
 import { NoteSheet } from '@/components/activity/NoteSheet';
 import { SeenHereSheet } from '@/components/activity/SeenHereSheet';
+import { ReportedDeath } from '@/components/alaala/DeathStanding';
 import { ConditionBadges } from '@/components/dog/ConditionBadges';
 import { LastFed } from '@/components/dog/LastFed';
 import { Button } from '@/components/ui/Button';
@@ -70,6 +71,7 @@ export function StrayProfile({ dog }: { dog: MaybePending<Profile> }): ReactElem
           </Row>
         }
       >
+        <ReportedDeath dog={dog} />
         <Column gap="sm">
           <ConditionBadges conditions={dog.conditions} />
           <LastFed at={dog.lastFedAt} />

@@ -8,13 +8,14 @@ import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
-export type IconButtonLook = 'plain' | 'tinted' | 'solid' | 'overPhoto';
+export type IconButtonLook = 'plain' | 'tinted' | 'solid' | 'overPhoto' | 'onDusk';
 
 const LOOKS: Record<IconButtonLook, { ground?: ColourName; ink: ColourName }> = {
   plain: { ink: 'muted' },
   tinted: { ground: 'primarySoft', ink: 'primary' },
   solid: { ground: 'primary', ink: 'onFill' },
   overPhoto: { ground: 'scrim', ink: 'onPhoto' },
+  onDusk: { ground: 'veil', ink: 'onPhoto' },
 };
 
 interface IconButtonProps {

@@ -1,8 +1,10 @@
 export { activity } from './activity';
+export { alaala } from './alaala';
 export { alerts } from './alerts';
 export { common } from './common';
 export { dog } from './dog';
 export { errors } from './errors';
+export { farewell } from './farewell';
 export { feed } from './feed';
 export { form } from './form';
 export { map } from './map';

@@ -3,7 +3,9 @@ import { pendingEntry } from '@/domain/outbox/pending';
 import { createActivity, deleteActivity } from '@/services/activity';
 import { write } from '@/services/api';
 import { refreshDog, rememberNewDog, rememberNewEntry } from '@/services/cache/dogs';
+import { keepRemembrance } from '@/services/cache/memorials';
 import { createDog, dogPath } from '@/services/dogs';
+import { createRemembrance } from '@/services/memorials';
 import { withdrawReport } from '@/services/missingPets';
 
 /** Sends one item whose photos are uploaded, and brings the cache up to date with it. */
@@ -26,8 +28,8 @@ export async function deliver(item: OutboxItem): Promise<void> {
       await withdrawReport(dogId);
       return refreshDog(dogId);
     case 'remembrance':
-      await write('POST', `${dogPath(dogId)}/memorial/messages`, item.body);
-      return refreshDog(dogId);
+      keepRemembrance(dogId, await createRemembrance(dogId, item.body));
+      return void refreshDog(dogId);
     case 'report':
       await write('POST', `${dogPath(dogId)}/reports`, item.body);
       return void refreshDog(dogId);

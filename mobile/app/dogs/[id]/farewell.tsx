@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DogFarewell } from '@/components/alaala/DogFarewell';
+import { WithDog } from '@/components/profile/WithDog';
+import { MoodContext } from '@/design/theme';
+
+export default function FarewellRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MoodContext value="alaala">
+      <WithDog title={t('farewell.title')}>
+        {(dog) => <DogFarewell key={dog.id} dog={dog} />}
+      </WithDog>
+    </MoodContext>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PetFarewell } from '@/components/alaala/PetFarewell';
+import { WithPet } from '@/components/pets/WithPet';
+import { MoodContext } from '@/design/theme';
+
+export default function PetFarewellRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MoodContext value="alaala">
+      <WithPet title={t('farewell.title')}>
+        {(pet) => <PetFarewell key={pet.id} pet={pet} />}
+      </WithPet>
+    </MoodContext>
+  );
+}

@@ -1,0 +1,24 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PetMemorial } from '@/components/alaala/PetMemorial';
+import { WithPet } from '@/components/pets/WithPet';
+import { MoodContext } from '@/design/theme';
+
+export default function PetMemorialRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MoodContext value="alaala">
+      <WithPet title={t('common.tabs.alaala')}>
+        {(pet) =>
+          pet.farewell ? (
+            <PetMemorial pet={pet} farewell={pet.farewell} />
+          ) : (
+            <Redirect href={`/pets/${pet.id}`} />
+          )
+        }
+      </WithPet>
+    </MoodContext>
+  );
+}

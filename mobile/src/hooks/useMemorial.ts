@@ -1,0 +1,94 @@
+import type { GalleryPhoto } from '@kapitaso/contract/dogs';
+import { manilaDate } from '@kapitaso/contract/manila';
+import type { CandleCount, FullMemorial } from '@kapitaso/contract/memorials';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+
+import { farewellDraftKey } from '@/domain/memorials';
+import { itemsOf, paging } from '@/domain/pages';
+import type { Story } from '@/domain/storyForms';
+import { confirmByTouch } from '@/platform/haptics';
+import { newId } from '@/platform/ids';
+import { refreshDog } from '@/services/cache/dogs';
+import { keys } from '@/services/cache/keys';
+import { amendMemorial, keepStanding, memorialQuery } from '@/services/cache/memorials';
+import {
+  editMemorial,
+  fetchGallery,
+  lightCandle,
+  reportDeath,
+  undoDeath,
+} from '@/services/memorials';
+import { saveDraft } from '@/stores/drafts';
+
+import { useNow } from './useTimeWords';
+
+interface MemorialState {
+  memorial: FullMemorial | undefined;
+  query: UseQueryResult;
+}
+
+export function useMemorial(dogId: string): MemorialState {
+  const query = useQuery(memorialQuery(dogId));
+  const { data, dataUpdatedAt } = query;
+  // A reply kept from yesterday says nothing about today's candle.
+  const isTodays = manilaDate(new Date(dataUpdatedAt)) === manilaDate(useNow());
+  return { query, memorial: data && { ...data, litToday: data.litToday && isTodays } };
+}
+
+export function useGallery(dogId: string): {
+  photos: GalleryPhoto[];
+  query: UseInfiniteQueryResult;
+} {
+  const query = useInfiniteQuery({
+    queryKey: [...keys.dog(dogId), 'gallery'],
+    queryFn: ({ pageParam }) => fetchGallery(dogId, pageParam),
+    ...paging,
+  });
+  return { query, photos: useMemo(() => itemsOf(query.data, ({ key }) => key), [query.data]) };
+}
+
+/** Every try carries the same id, so one whose reply was lost is not counted again. */
+export function useDeathReport(dogId: string): (story: Story) => Promise<void> {
+  const [clientId] = useState(newId);
+  return async (story) => {
+    keepStanding(dogId, await reportDeath(dogId, { ...story, clientId }));
+    void refreshDog(dogId);
+  };
+}
+
+export async function retellStory(dogId: string, story: Story): Promise<void> {
+  amendMemorial(dogId, await editMemorial(dogId, story));
+  void refreshDog(dogId);
+}
+
+export function useCandle(dogId: string): UseMutationResult<CandleCount, Error, void> {
+  return useMutation({
+    mutationFn: () => lightCandle(dogId),
+    onSuccess: ({ candles }) => {
+      amendMemorial(dogId, { candles, litToday: true });
+      confirmByTouch();
+    },
+  });
+}
+
+export function useDeathUndo({
+  dog,
+  story,
+  passedOn,
+  canEdit,
+}: FullMemorial): UseMutationResult<void, Error, void> {
+  return useMutation({
+    // The server keeps candles and remembrances, but the next memorial starts with a new story.
+    onMutate: () => void (canEdit && saveDraft(farewellDraftKey(dog.id), { story, passedOn })),
+    mutationFn: () => undoDeath(dog.id),
+    onSuccess: () => refreshDog(dog.id),
+  });
+}
