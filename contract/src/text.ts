@@ -17,3 +17,8 @@ export function countCharacters(text: string): number {
 export function foldText(text: string): string {
   return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase().replace(/\s+/g, ' ').trim();
 }
+
+/** Names that differ only in case, spacing or accents are one name. */
+export function nameKey(name: string): string {
+  return foldText(name).replaceAll(' ', '');
+}

@@ -1,5 +1,9 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 
 export function confirmByTouch(): void {
   notificationAsync(NotificationFeedbackType.Success).catch(console.warn);
+}
+
+export function tickByTouch(): void {
+  selectionAsync().catch(console.warn);
 }

@@ -1,6 +1,6 @@
 import { POLL_RULES } from '@kapitaso/contract/limits';
 import type { Poll } from '@kapitaso/contract/polls';
-import { foldText } from '@kapitaso/contract/text';
+import { nameKey } from '@kapitaso/contract/text';
 
 import type { Caller } from '../accounts/callers';
 import type { Context } from '../context';
@@ -11,12 +11,9 @@ import { settlePoll } from './lifecycle';
 import { requireKindName } from './profanity';
 import { insertOption, insertVote, selectDogOfPoll, selectPoll } from './queries';
 
-/** Names that differ only in case, spacing or accents are one option. */
-const keyOf = (name: string): string => foldText(name).replaceAll(' ', '');
-
 /** 0 for a name that is not in the poll. */
 function placeOf(name: string, { options }: Poll): number {
-  return options.findIndex((option) => keyOf(option.name) === keyOf(name)) + 1;
+  return options.findIndex((option) => nameKey(option.name) === nameKey(name)) + 1;
 }
 
 interface Move {
@@ -36,7 +33,7 @@ async function takePart(ctx: Context, caller: Caller, pollId: string, move: Move
     await settlePoll(tx, dog);
 
     const poll = await selectPoll(tx.db, dog.id, caller.id);
-    if (keyOf(poll[move.shownAs] ?? '') === keyOf(move.name)) return poll;
+    if (nameKey(poll[move.shownAs] ?? '') === nameKey(move.name)) return poll;
     if (poll.status === 'closed') throw new Refusal('pollClosed');
 
     await move.make(tx, poll);
@@ -62,7 +59,7 @@ export function suggestName(
       if (poll.mySuggestion) throw new Refusal('alreadySuggested');
       if (poll.options.length >= POLL_RULES.options) throw new Refusal('pollFull');
       const place = poll.options.length + 1;
-      await insertOption(tx.db, pollId, { place, name, key: keyOf(name), userId: caller.id });
+      await insertOption(tx.db, pollId, { place, name, key: nameKey(name), userId: caller.id });
     },
   });
 }

@@ -10,10 +10,13 @@ import { SeenHereSheet } from '@/components/activity/SeenHereSheet';
 import { ReportedDeath } from '@/components/alaala/DeathStanding';
 import { ConditionBadges } from '@/components/dog/ConditionBadges';
 import { LastFed } from '@/components/dog/LastFed';
+import { FollowButton } from '@/components/following/FollowButton';
+import { PollCard } from '@/components/polls/PollCard';
 import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Stack';
 import { StatTiles } from '@/components/ui/StatTiles';
+import { canCorrectName, canCorrectTag } from '@/domain/naming';
 import type { MaybePending } from '@/domain/outbox/pending';
 import { useTimeWords } from '@/hooks/useTimeWords';
 import { placeName } from '@/i18n/placeWords';
@@ -41,6 +44,13 @@ export function StrayProfile({ dog }: { dog: MaybePending<Profile> }): ReactElem
           name ? t('profile.shareStray', { name, place }) : t('profile.shareUnnamed', { place })
         }
         menu={[
+          canCorrectTag(dog) && {
+            icon: 'create-outline',
+            title: t(
+              canCorrectName(dog) ? 'tagCorrection.nameAndDetails' : 'tagCorrection.details',
+            ),
+            onPress: () => router.push(`/dogs/${id}/edit`),
+          },
           {
             icon: 'flame-outline',
             title: t('profile.markDeceased'),
@@ -72,6 +82,7 @@ export function StrayProfile({ dog }: { dog: MaybePending<Profile> }): ReactElem
         }
       >
         <ReportedDeath dog={dog} />
+        <PollCard dog={dog} />
         <Column gap="sm">
           <ConditionBadges conditions={dog.conditions} />
           <LastFed at={dog.lastFedAt} />
@@ -90,6 +101,7 @@ export function StrayProfile({ dog }: { dog: MaybePending<Profile> }): ReactElem
             label={t('activity.seenHere')}
             onPress={() => setSheet('seen')}
           />
+          {!dog.pending && <FollowButton dog={dog} />}
         </Row>
         <StatTiles
           stats={[

@@ -79,6 +79,11 @@ export function rememberNewDog(profile: Profile): void {
     .then(() => replies.invalidateQueries({ queryKey: keys.feed }));
 }
 
+export function amendProfile(dogId: string, change: Partial<Profile>): void {
+  replies.setQueryData<Profile>(keys.profile(dogId), (dog) => dog && { ...dog, ...change });
+  void refreshDog(dogId);
+}
+
 export function rememberNewEntry(entry: Activity): void {
   const nothingYet = entry.first
     ? { pages: [{ items: [], next: null }], pageParams: [undefined] }

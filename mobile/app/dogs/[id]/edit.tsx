@@ -1,0 +1,22 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WithDog } from '@/components/profile/WithDog';
+import { TagCorrectionForm } from '@/components/tagging/TagCorrectionForm';
+import { canCorrectTag } from '@/domain/naming';
+
+export default function EditRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <WithDog title={t('tagCorrection.details')}>
+      {(dog) =>
+        canCorrectTag(dog) ? (
+          <TagCorrectionForm key={dog.id} dog={dog} />
+        ) : (
+          <Redirect href={`/dogs/${dog.id}`} />
+        )
+      }
+    </WithDog>
+  );
+}

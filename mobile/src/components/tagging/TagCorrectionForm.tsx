@@ -1,0 +1,83 @@
+import type { Profile } from '@kapitaso/contract/dogs';
+import { PHOTO_LIMITS } from '@kapitaso/contract/limits';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+
+import { ColoursField, MarksField, SexField, TemperamentField } from '@/components/form/DogFields';
+import { PhotosField } from '@/components/form/PhotosField';
+import { TextField } from '@/components/form/TextField';
+import { Screen } from '@/components/frame/Screen';
+import { Button } from '@/components/ui/Button';
+import { FailureNotice, Notice } from '@/components/ui/Notice';
+import { canCorrectName } from '@/domain/naming';
+import { tagAsItStands, tagCorrectionSchema } from '@/domain/tagCorrectionForm';
+import { useDogCorrection } from '@/hooks/useDogCorrection';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useGoBack } from '@/hooks/useGoBack';
+import { showToast } from '@/platform/toast';
+
+export function TagCorrectionForm({ dog }: { dog: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const scroller = useRef<ScrollView>(null);
+  const draftKey = `tagCorrection:${dog.id}`;
+  const { control, handleSubmit, discardDraft } = useDraftForm(
+    draftKey,
+    tagCorrectionSchema,
+    tagAsItStands(dog),
+  );
+  const correction = useDogCorrection(dog.id);
+  const goBack = useGoBack(`/dogs/${dog.id}`);
+
+  function finish(): void {
+    discardDraft();
+    showToast({ message: t('tagCorrection.saved') });
+    goBack();
+  }
+
+  const save = (): Promise<unknown> =>
+    handleSubmit(
+      (changes) => correction.mutate(changes, { onSuccess: finish }),
+      (errors) => errors.photoKeys && scroller.current?.scrollTo({ y: 0 }),
+    )();
+
+  return (
+    <Screen
+      title={t('tagCorrection.details')}
+      onBack={goBack}
+      scrollRef={scroller}
+      footer={
+        <>
+          <FailureNotice error={correction.error} />
+          <Button label={t('common.save')} busy={correction.isPending} onPress={save} />
+        </>
+      }
+    >
+      <PhotosField
+        control={control}
+        name="photoKeys"
+        draftKey={draftKey}
+        most={PHOTO_LIMITS.perPost}
+      />
+      {canCorrectName(dog) ? (
+        <TextField
+          control={control}
+          name="name"
+          label={t('dog.fields.name')}
+          autoCapitalize="words"
+        />
+      ) : (
+        <Notice
+          tone="accent"
+          icon={dog.name ? 'ribbon' : 'sparkles'}
+          title={dog.name ?? t('dog.unnamed')}
+          text={t(dog.name ? 'errors.nameLocked' : 'tagCorrection.nameInPoll')}
+        />
+      )}
+      <SexField control={control} name="sex" />
+      <ColoursField control={control} name="colours" />
+      <MarksField control={control} name="marks" />
+      <TemperamentField control={control} name="temperament" />
+    </Screen>
+  );
+}
