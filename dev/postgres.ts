@@ -1,20 +1,14 @@
-import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 
 import pg from 'pg';
 
+import { localDatabaseUrl } from '@kapitaso/server/db/localDatabase';
 import { SetupError } from '@kapitaso/server/settings';
 
-const SOCKET_FOLDERS = ['/var/run/postgresql', '/run/postgresql', '/tmp'];
 const NO_SUCH_DATABASE = '3D000';
 
-/** DATABASE_URL, or else PostgreSQL through its local socket or on localhost, as the OS user. */
 export function devDatabaseUrl(): string {
-  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
-  if (DATABASE_URL) return DATABASE_URL;
-  const socket = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`));
-  const host = encodeURIComponent(PGHOST ?? socket ?? 'localhost');
-  return `postgres://${encodeURIComponent(PGUSER)}@${host}:${PGPORT}/kapitaso`;
+  return process.env.DATABASE_URL || localDatabaseUrl(process.env);
 }
 
 /** The address of another database on the same server. */

@@ -2,6 +2,7 @@ import { emailField } from '@kapitaso/contract/accounts';
 
 import { upsertModerator } from './accounts/queries';
 import { openDatabase, type Db } from './db/database';
+import { localDatabaseUrl } from './db/localDatabase';
 import { importBoundaries } from './places/importBoundaries';
 import { blame, exitWith, readSettings, settingsSchema, SetupError } from './settings';
 
@@ -25,6 +26,13 @@ async function addModerator(db: Db, typed: string): Promise<void> {
   console.log(`${email} is a moderator. They sign in with that address, as anyone does.`);
 }
 
+function chooseDatabaseUrl(): string {
+  const schema = settingsSchema.pick({ DATABASE_URL: true }).partial();
+  const { DATABASE_URL } = readSettings(schema, process.env);
+  if (!DATABASE_URL) console.log('DATABASE_URL is not set: using the local database "kapitaso".');
+  return DATABASE_URL ?? localDatabaseUrl(process.env);
+}
+
 async function main([name = '', argument]: string[]): Promise<void> {
   const command = COMMANDS.get(name);
   if (!command || !argument) {
@@ -32,8 +40,7 @@ async function main([name = '', argument]: string[]): Promise<void> {
     throw new SetupError(['Usage:', ...usage].join('\n'));
   }
 
-  const settings = readSettings(settingsSchema.pick({ DATABASE_URL: true }), process.env);
-  const database = openDatabase(settings.DATABASE_URL);
+  const database = openDatabase(chooseDatabaseUrl());
   try {
     await database.migrate().catch(blame('DATABASE_URL'));
     await command.run(database, argument);

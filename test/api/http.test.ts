@@ -55,7 +55,8 @@ describe('a request that cannot be served', () => {
     await administer(server.databaseUrl, async (admin) => {
       await admin.query(`alter database ${name} allow_connections false`);
       await admin.query(
-        'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1',
+        `select pg_terminate_backend(pid, 5000) from pg_stat_activity
+        where datname = $1 and usename = current_user`,
         [name],
       );
       try {

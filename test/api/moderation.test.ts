@@ -249,6 +249,7 @@ describe('a moderator', () => {
     await takeDown(dog, { activityId: note.id }, 'ban');
 
     await expect(troll.log(dog, 'feeding')).rejects.toThrow('403 banned');
+    await expect(troll.patch('/account', { displayName: 'Bastos' })).rejects.toThrow('403 banned');
     expect(await troll.activity(dog)).toHaveLength(1);
     await nobody.signIn(server, 'troll@example.test');
     const signedIn = await troll.signIn(server, 'troll@example.test');

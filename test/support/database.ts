@@ -42,6 +42,6 @@ export async function createTestDatabase({ migrated = true } = {}): Promise<Test
   });
   return {
     url: siblingUrl(server, name),
-    drop: () => administer(server, (admin) => admin.query(`drop database ${name} with (force)`)),
+    drop: () => administer(server, (admin) => admin.query(`drop database ${name}`)),
   };
 }

@@ -22,6 +22,8 @@ export async function changeAccount(
   caller: Caller,
   change: AccountChange,
 ): Promise<Account> {
+  // A display name shows on every post that its user has made.
+  if (change.displayName && caller.isBanned) throw new Refusal('banned');
   if (change.homeBarangay) requireBarangay(change.homeBarangay);
   await updateAccount(ctx.db, caller.id, change);
   refreshCaller(ctx, caller.id);
