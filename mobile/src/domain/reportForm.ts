@@ -1,4 +1,6 @@
+import type { Dog } from '@kapitaso/contract/dogs';
 import { newReportSchema, type PostReference } from '@kapitaso/contract/moderation';
+import { REPORT_REASONS, type ReportReason } from '@kapitaso/contract/vocabulary';
 import { z } from 'zod';
 
 import { formProblem } from './formFields';
@@ -20,4 +22,11 @@ export function subjectOf(
   if (post.messageId) return 'message';
   if (post.photoKey) return 'photo';
   return post.story ? 'story' : 'profile';
+}
+
+/** An incorrect sighting counts toward hiding a whole stray, so it is not offered on one post. */
+export function reasonsFor({ kind, status }: Dog, post: PostReference): ReportReason[] {
+  const aboutSightings =
+    kind === 'missingPet' || (status === 'active' && subjectOf(post) === 'profile');
+  return REPORT_REASONS.filter((reason) => aboutSightings || reason !== 'incorrectSighting');
 }

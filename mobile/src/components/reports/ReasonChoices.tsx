@@ -1,4 +1,4 @@
-import { REPORT_REASONS, type ReportReason } from '@kapitaso/contract/vocabulary';
+import type { ReportReason } from '@kapitaso/contract/vocabulary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +16,7 @@ export const REASON_ICONS: Record<ReportReason, IconName> = {
 
 interface ReasonChoicesProps {
   label: string;
+  reasons: ReportReason[];
   chosen: ReportReason | null;
   /** Whether an incorrect sighting counts toward hiding the profile. */
   canHide: boolean;
@@ -24,6 +25,7 @@ interface ReasonChoicesProps {
 
 export function ReasonChoices({
   label,
+  reasons,
   chosen,
   canHide,
   onChoose,
@@ -32,7 +34,7 @@ export function ReasonChoices({
   return (
     <View role="radiogroup" aria-label={label}>
       <RowGroup>
-        {REPORT_REASONS.map((reason) => (
+        {reasons.map((reason) => (
           <Touchable
             key={reason}
             role="radio"

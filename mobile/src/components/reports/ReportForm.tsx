@@ -14,7 +14,7 @@ import { Photo } from '@/components/ui/Photo';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { corner, size } from '@/design/tokens';
-import { reportFormSchema, subjectOf } from '@/domain/reportForm';
+import { reasonsFor, reportFormSchema, subjectOf } from '@/domain/reportForm';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useSendReport } from '@/hooks/useReporting';
@@ -68,8 +68,9 @@ export function ReportForm({ dog, post, alive }: ReportFormProps): ReactElement 
         <Field label={question} error={fieldState.error?.message}>
           <ReasonChoices
             label={question}
+            reasons={reasonsFor(dog, post)}
             chosen={reason.value}
-            canHide={subject === 'profile' && dog.status === 'active'}
+            canHide={dog.kind === 'stray'}
             onChoose={reason.onChange}
           />
         </Field>
