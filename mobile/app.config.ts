@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 const APP_ID = 'ph.kapitaso.app';
 const TEAL = '#0B5369';
@@ -18,6 +19,15 @@ const crashPlugins: ExpoConfig['plugins'] = [
   '@react-native-firebase/crashlytics',
   ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
 ];
+
+/** Given the Google file, Android would fetch a push token at launch, push server or not. */
+const withPushTokenOnRequest: ConfigPlugin = (base) =>
+  withAndroidManifest(base, (mod) => {
+    const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+    const application = getMainApplicationOrThrow(mod.modResults);
+    addMetaDataItemToMainApplication(application, 'firebase_messaging_auto_init_enabled', 'false');
+    return mod;
+  });
 
 const config: ExpoConfig = {
   name: 'Kapitaso',
@@ -88,7 +98,10 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: TEAL }],
+    [
+      'expo-notifications',
+      { icon: './assets/brand/notification-icon.png', color: TEAL, defaultChannel: 'alerts' },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_KEY }],
     ...(reportsCrashes ? crashPlugins : []),
   ],
@@ -96,4 +109,4 @@ const config: ExpoConfig = {
   extra: { hasAndroidMapsKey: Boolean(ANDROID_MAPS_KEY), reportsCrashes },
 };
 
-export default config;
+export default withPushTokenOnRequest(config);

@@ -1,13 +1,15 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { crashReporter } from '@/platform/crashReports';
 
 import { AppColumn } from './AppColumn';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
+  useEffect(() => void crashReporter?.record(error), [error]);
   return (
     <AppColumn>
       <EmptyState
