@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 function readApiUrl(): string {
@@ -11,3 +12,5 @@ function readApiUrl(): string {
 }
 
 export const API_URL = readApiUrl();
+
+export const APP_VERSION = Constants.expoConfig?.version ?? '';

@@ -12,6 +12,8 @@ import { useTranslation } from 'react-i18next';
 import { confirmByTouch } from '@/platform/haptics';
 import { showToast } from '@/platform/toast';
 import { fetchLinkOwner, presentProof, requestSignInMail } from '@/services/signIn';
+import { forgetHome } from '@/stores/preferences';
+import { isSignedIn } from '@/stores/session';
 
 import { useLanguage } from './useLanguage';
 
@@ -27,7 +29,9 @@ export function useSignInProof(): UseMutationResult<void, Error, SignInProof> {
   const { t } = useTranslation();
   return useMutation({
     mutationFn: presentProof,
-    onSuccess() {
+    onMutate: () => ({ switching: isSignedIn() }),
+    onSuccess(_nothing, _proof, { switching }) {
+      if (switching) forgetHome();
       confirmByTouch();
       showToast({ message: t('signIn.done') });
     },

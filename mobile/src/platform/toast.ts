@@ -2,6 +2,8 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export interface ToastContent {
+  /** An alert's headline. */
+  title?: string;
   message: string;
   tone?: 'good' | 'missing' | 'primary';
   action?: { label: string; onPress: () => void };

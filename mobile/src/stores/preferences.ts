@@ -11,6 +11,8 @@ interface Preferences {
   language: Language | null;
   feedFilter: FeedFilter;
   home: Barangay | null;
+  /** The user whose account `home` was last compared with. */
+  homeOf: string | null;
   /** The one area that a map last showed; never a history. */
   lastArea: Bbox | null;
   /** The barangay of the last confirmed pin, offered again for one tap. */
@@ -20,11 +22,23 @@ interface Preferences {
 export const usePreferences = createDeviceStore<Preferences>({
   name: 'preferences',
   version: 1,
-  initial: { language: null, feedFilter: 'all', home: null, lastArea: null, lastBarangay: null },
+  initial: {
+    language: null,
+    feedFilter: 'all',
+    home: null,
+    homeOf: null,
+    lastArea: null,
+    lastBarangay: null,
+  },
 });
 
 export function prefer(change: Partial<Preferences>): void {
   usePreferences.setState(change);
+}
+
+/** So that the next account on this device does not inherit where the last one lives. */
+export function forgetHome(): void {
+  prefer({ home: null, homeOf: null, feedFilter: 'all' });
 }
 
 const METRO_RADIUS_M = 9000;

@@ -4,7 +4,6 @@ import { useEffect, type ReactElement } from 'react';
 import { useIdleChores } from '@/hooks/useIdleChores';
 import { useReminderAlarms } from '@/hooks/useReminderAlarms';
 import { useServerSync } from '@/hooks/useServerSync';
-import { useSignInResumption } from '@/hooks/useSignInGate';
 import { useSessionStore } from '@/stores/session';
 
 function returnToStart(): void {
@@ -17,7 +16,6 @@ export function AppStack(): ReactElement {
   useServerSync();
   useReminderAlarms();
   useIdleChores();
-  useSignInResumption();
   useEffect(
     () =>
       useSessionStore.subscribe(

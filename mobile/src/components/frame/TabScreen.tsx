@@ -3,12 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { InboxBell } from '@/components/inbox/InboxBell';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Logo } from '@/components/ui/Logo';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/design/theme';
 import { corner, shadow, space } from '@/design/tokens';
+import { useIsSignedIn } from '@/stores/session';
 
 import { SignalStrip } from './SignalStrip';
 import { TopBand } from './TopBar';
@@ -22,6 +25,7 @@ interface TabScreenProps {
 export function TabScreen({ title, withTagButton, children }: TabScreenProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const signedIn = useIsSignedIn();
   return (
     <View style={styles.page}>
       <TopBand>
@@ -31,6 +35,13 @@ export function TabScreen({ title, withTagButton, children }: TabScreenProps): R
             {title}
           </Text>
         </Row>
+        <InboxBell />
+        <IconButton
+          icon={signedIn ? 'person' : 'person-outline'}
+          look="tinted"
+          label={t('account.title')}
+          onPress={() => router.navigate('/account')}
+        />
       </TopBand>
       <SignalStrip />
       <View style={styles.page}>{children}</View>

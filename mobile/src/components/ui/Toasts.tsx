@@ -9,6 +9,7 @@ import type { ToastContent } from '@/platform/toast';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { Column } from './Stack';
 import { Text } from './Text';
 
 const ICONS = {
@@ -17,13 +18,14 @@ const ICONS = {
   primary: 'information-circle',
 } as const;
 
-function ToastCard({ message, tone = 'good', action }: ToastContent): ReactElement {
+function ToastCard({ title, message, tone = 'good', action }: ToastContent): ReactElement {
   return (
     <Card role="alert" gap="sm" align="center" style={styles.card}>
-      <Icon name={ICONS[tone]} colour={tone} />
-      <Text variant="label" fill style={{ paddingVertical: space.md }}>
-        {message}
-      </Text>
+      <Icon name={title ? 'notifications' : ICONS[tone]} colour={tone} />
+      <Column fill style={{ paddingVertical: space.md }}>
+        {title ? <Text variant="label">{title}</Text> : null}
+        <Text variant={title ? 'caption' : 'label'}>{message}</Text>
+      </Column>
       {action && (
         <Button
           small

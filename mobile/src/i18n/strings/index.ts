@@ -1,3 +1,4 @@
+export { account } from './account';
 export { activity } from './activity';
 export { alaala } from './alaala';
 export { alerts } from './alerts';
