@@ -12,6 +12,8 @@ const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 const server = API_URL ? new URL(API_URL) : null;
 /** Phones verify app links over HTTPS only. */
 const linkHost = server?.protocol === 'https:' ? server.hostname : null;
+/** A dot stands for one character of a dog's id, so its poster and picture stay in the browser. */
+const LINKED_PATHS = [{ pathPattern: `/d/${'.'.repeat(36)}` }, { pathPrefix: '/app/' }];
 const reportsCrashes = Boolean(GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST);
 
 const crashPlugins: ExpoConfig['plugins'] = [
@@ -63,11 +65,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: ['/d/', '/app/'].map((pathPrefix) => ({
-              scheme: 'https',
-              host: linkHost,
-              pathPrefix,
-            })),
+            data: LINKED_PATHS.map((path) => ({ scheme: 'https', host: linkHost, ...path })),
           },
         ]
       : [],

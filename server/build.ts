@@ -1,4 +1,4 @@
-import { rm } from 'node:fs/promises';
+import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { build } from 'esbuild';
@@ -23,3 +23,10 @@ await build({
   external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@kapitaso/')),
   logLevel: 'warning',
 });
+
+// The pages read these from beside their own code.
+for (const folder of ['assets', 'styles']) {
+  await cp(join(import.meta.dirname, 'src/pages', folder), join(outdir, folder), {
+    recursive: true,
+  });
+}

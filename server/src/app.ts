@@ -19,6 +19,7 @@ import { memorialRoutes } from './memorials/routes';
 import { missingPetRoutes } from './missing/routes';
 import { moderationRoutes } from './moderation/routes';
 import { notificationRoutes } from './notifications/routes';
+import { pageRoutes } from './pages/routes';
 import { placeRoutes } from './places/routes';
 import { pollRoutes } from './polls/routes';
 import { createBroadcaster } from './realtime/broadcasts';
@@ -41,6 +42,7 @@ const FEATURES: ((app: Api, ctx: Context) => void | Promise<void>)[] = [
   memorialRoutes,
   moderationRoutes,
   realtimeRoutes,
+  pageRoutes,
 ];
 
 export interface ServerParts extends Adapters, HttpOptions {
@@ -60,7 +62,7 @@ export interface Server {
 
 /** Builds the server from what it is handed. The caller may add routes, and then listens. */
 export async function buildServer(parts: ServerParts): Promise<Server> {
-  const { database, clock, mailer, push, photos, limits, site } = parts;
+  const { database, clock, mailer, push, photos, limits, site, phoneApps } = parts;
   const app = await createApi(site, parts);
   const listener = new Listener(database.url, app.log);
   const broadcaster = createBroadcaster(database, app.log);
@@ -72,6 +74,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     photos,
     limits,
     site,
+    phoneApps,
     db: database,
     log: app.log,
     callers: createCallers(database, listener),

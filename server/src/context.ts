@@ -11,6 +11,7 @@ import type { Limits } from './limits';
 import type { Mailer } from './mail/mailer';
 import type { PhotoStore } from './media/photoStore';
 import type { PushSender } from './notifications/pushSender';
+import type { PhoneApps } from './pages/appLinks';
 import type { Broadcast } from './realtime/broadcasts';
 
 /** What an entry point chooses. */
@@ -22,6 +23,7 @@ export interface Adapters {
   photos: PhotoStore;
   limits: Limits;
   site: ServerInfo;
+  phoneApps?: PhoneApps;
 }
 
 /** Everything that rules work with. Routes pass it on; queries take its `db` alone. */

@@ -10,6 +10,8 @@ export const PRODUCTION_LIMITS = {
   socketMessagesPerMinute: 240,
   /** A socket with more than this waiting to be read is dropped. */
   socketBacklogBytes: 64 * 1024,
+  /** Link previews and posters that may queue to be drawn. */
+  picturesWaiting: 32,
 };
 
 export type Limits = typeof PRODUCTION_LIMITS;

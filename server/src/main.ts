@@ -29,6 +29,13 @@ async function main(): Promise<void> {
       pushEnabled: settings.PUSH_URL !== undefined,
       supportEmail: settings.SUPPORT_EMAIL ?? settings.MAIL_FROM.replace(/^.*<|>.*$/g, ''),
     },
+    phoneApps: {
+      ios: { teamId: settings.IOS_TEAM_ID, bundleId: settings.IOS_BUNDLE_ID },
+      android: {
+        fingerprints: settings.ANDROID_CERT_SHA256,
+        packageName: settings.ANDROID_PACKAGE,
+      },
+    },
     webDir: fileURLToPath(new URL('../../mobile/dist', import.meta.url)),
     trustProxy: settings.TRUST_PROXY,
     logLevel: settings.LOG_LEVEL,

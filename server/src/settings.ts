@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
+const APP_ID = 'ph.kapitaso.app';
+
 const text = z.string('is missing');
+const list = text.transform((items) => items.split(',').map((item) => item.trim()));
 
 function urlWith(protocol: RegExp, example: string): z.ZodType<string, string> {
   return text.pipe(z.url({ protocol, error: `must be an address such as ${example}` }));
@@ -24,7 +27,24 @@ export const settingsSchema = z.object({
   MAIL_FROM: text.regex(/[^\s<]+@[^\s>]+/, 'must hold an e-mail address'),
   SUPPORT_EMAIL: z.email('must be an e-mail address').optional(),
   PUSH_URL: urlWith(/^https?$/, 'http://localhost:8088').optional(),
-  IOS_BUNDLE_ID: text.default('ph.kapitaso.app'),
+  IOS_BUNDLE_ID: text.default(APP_ID),
+  IOS_TEAM_ID: text
+    .toUpperCase()
+    .regex(/^[A-Z\d]{10}$/, 'must be the 10 letters and digits of an Apple team')
+    .optional(),
+  ANDROID_PACKAGE: text.default(APP_ID),
+  ANDROID_CERT_SHA256: list
+    .pipe(
+      z.array(
+        text
+          .toUpperCase()
+          .regex(
+            /^[A-F\d]{2}(:[A-F\d]{2}){31}$/,
+            'must list SHA-256 fingerprints, each 32 pairs such as 14:6D:E9:…',
+          ),
+      ),
+    )
+    .optional(),
   MAP_TILE_URL: text
     .regex(
       /^https?:\/\/[^\s/;,]+\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/,
@@ -32,8 +52,7 @@ export const settingsSchema = z.object({
     )
     .optional(),
   MAP_TILE_CREDIT: text.optional(),
-  TRUST_PROXY: text
-    .transform((list) => list.split(',').map((proxy) => proxy.trim()))
+  TRUST_PROXY: list
     .pipe(
       z.array(
         z.union(

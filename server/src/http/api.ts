@@ -11,6 +11,7 @@ import { z } from 'zod';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@kapitaso/contract/limits';
 import type { ServerInfo } from '@kapitaso/contract/serverInfo';
 
+import { errorPageSender } from '../pages/sendPage';
 import { Refusal } from '../refusal';
 import { refusalOfInput, sendError } from './errors';
 import { loggerOptions, type LogOptions } from './logging';
@@ -95,7 +96,10 @@ export async function createApi(site: ServerInfo, options: HttpOptions): Promise
     requestTimeout: 5 * MINUTE_MS,
     // Fastify's own 503 is not in our error format; a request that is already here is answered.
     return503OnClosing: false,
-    frameworkErrors: (_error, request, reply) => sendError(new Refusal('notFound'), request, reply),
+    frameworkErrors: (_error, request, reply) => {
+      const send = request.url.startsWith('/d/') ? errorPageSender(site) : sendError;
+      send(new Refusal('notFound'), request, reply);
+    },
   }).withTypeProvider<ZodTypeProvider>();
 
   checkWithZod(app);

@@ -37,17 +37,23 @@ export function toRefusal(error: Failure): Refusal {
   return status < 500 ? new Refusal('invalid', error.message) : new Refusal('serverError');
 }
 
-/** The one error handler. */
-export function sendError(error: Failure, request: FastifyRequest, reply: FastifyReply): void {
+/** Logs the error and sets the reply's status and headers. The body is the caller's to send. */
+export function startErrorReply(
+  error: Failure,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): ErrorReply {
   const { code, message, retryAfterMs } = toRefusal(error);
   const status = ERROR_STATUS[code];
   if (status >= 500) request.log.error({ req: request, err: error }, 'A request failed');
   if (retryAfterMs !== undefined) {
     reply.header('retry-after', Math.max(1, Math.ceil(retryAfterMs / SECOND_MS)));
   }
-  reply
-    .code(status)
-    .type('application/json')
-    .header('cache-control', 'no-store')
-    .send({ code, message } satisfies ErrorReply);
+  reply.code(status).header('cache-control', 'no-store');
+  return { code, message };
+}
+
+/** The API's one error handler. */
+export function sendError(error: Failure, request: FastifyRequest, reply: FastifyReply): void {
+  reply.type('application/json').send(startErrorReply(error, request, reply));
 }

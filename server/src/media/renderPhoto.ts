@@ -1,5 +1,6 @@
 import sharp, { type OutputInfo } from 'sharp';
 
+import { brand } from '@kapitaso/contract/colours';
 import { PHOTO_LIMITS } from '@kapitaso/contract/limits';
 
 import { Refusal } from '../refusal';
@@ -56,4 +57,13 @@ export async function renderPhoto(upload: Buffer): Promise<Renditions> {
     card: await encode(pixels, RENDITIONS.card),
     thumb: await encode(pixels, RENDITIONS.thumb),
   };
+}
+
+/** The middle of a picture that the server already holds, as a square JPEG. */
+export function cropPhoto(picture: Buffer, sidePx: number): Promise<Buffer> {
+  return sharp(picture)
+    .resize(sidePx, sidePx)
+    .flatten({ background: brand.teal })
+    .jpeg({ quality: 85 })
+    .toBuffer();
 }
