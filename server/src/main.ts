@@ -1,5 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
+import { SECOND_MS } from '@kapitaso/contract/limits';
+
 import { buildServer } from './app';
 import { openDatabase } from './db/database';
 import { PRODUCTION_LIMITS } from './limits';
@@ -8,9 +10,15 @@ import { openDiskPhotoStore } from './media/photoStore';
 import { createPushRelay } from './notifications/pushRelay';
 import { blame, exitWith, readSettings, settingsSchema } from './settings';
 
+const DATABASE_PATIENCE_MS = 20 * SECOND_MS;
+
 async function main(): Promise<void> {
   const settings = readSettings(settingsSchema, process.env);
-  const database = openDatabase(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS);
+  const database = openDatabase(
+    settings.DATABASE_URL,
+    settings.DATABASE_CONNECTIONS,
+    DATABASE_PATIENCE_MS,
+  );
   await database.migrate().catch(blame('DATABASE_URL'));
 
   const { app } = await buildServer({
@@ -45,11 +53,10 @@ async function main(): Promise<void> {
   await app.listen({ port: settings.PORT, host: settings.HOST }).catch(blame('PORT or HOST'));
   console.log(`Kapitaso is serving ${settings.PUBLIC_URL} from ${app.listeningOrigin}`);
 
-  const stop = async (): Promise<void> => {
-    await app.close();
-    await database.close();
-  };
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stop().catch(exitWith));
+  // The listeners stay, since a signal often comes twice: to the whole group, and again from npm.
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await app.close();
+  await database.close();
 }
 
 main().catch(exitWith);
