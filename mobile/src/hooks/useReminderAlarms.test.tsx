@@ -1,9 +1,11 @@
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { centre, scheduleNotificationAsync } from 'expo-notifications';
+import { renderRouter } from 'expo-router/testing-library';
 import { AppState, Linking, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { Agenda } from '@/components/reminders/Agenda';
+import { ReminderEditor } from '@/components/reminders/ReminderEditor';
 import { i18n } from '@/i18n/setup';
 import { addPet, deletePet, updatePet, useOwnPetsStore } from '@/stores/private/pets';
 import { useRemindersStore } from '@/stores/private/reminders';
@@ -14,9 +16,9 @@ import { useReminderAlarms } from './useReminderAlarms';
 let pet;
 const appStateListeners = new Set();
 
-function App() {
+function App({ editing }) {
   useReminderAlarms();
-  return <Agenda petId={pet.id} />;
+  return editing ? <ReminderEditor pet={pet} /> : <Agenda petId={pet.id} />;
 }
 
 const after = (action) =>
@@ -69,6 +71,21 @@ test.each([
     });
   },
 );
+
+test('the editor saves one reminder, even on a double tap', async () => {
+  await screen.unmountAsync();
+  renderRouter({ index: () => <App editing />, 'pets/[id]': () => <App /> });
+  await press('radio', 'Medication');
+  await press('button', 'Deworming');
+  await press('radio', 'Daily');
+  const save = screen.getByRole('button', { name: 'Save reminder' });
+  await after(() => [save, save].forEach((target) => fireEvent.press(target)));
+  expect(useRemindersStore.getState().reminders).toHaveLength(1);
+  expect(scheduled()[0].content).toMatchObject({
+    title: 'Deworming',
+    body: 'Time for Bantay’s medication.',
+  });
+});
 
 test('a later start waits as dates, and becomes a repeat when the app is opened weeks on', async () => {
   await remind('2027-02-01T07:00', 'daily');

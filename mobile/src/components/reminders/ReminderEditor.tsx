@@ -10,15 +10,14 @@ import { Screen } from '@/components/frame/Screen';
 import { PetAvatar } from '@/components/pets/PetAvatar';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { size, tones } from '@/design/tokens';
+import { size } from '@/design/tokens';
 import type { PrivatePet } from '@/domain/pets';
 import { REPEATS } from '@/domain/reminders/calendar';
 import { reminderDraftOf, reminderDraftSchema } from '@/domain/reminders/draft';
-import { REMINDER_TYPES, type Reminder } from '@/domain/reminders/reminder';
+import type { Reminder } from '@/domain/reminders/reminder';
 import { deleteWithUndo, saveAndAsk } from '@/hooks/reminderActions';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -26,7 +25,7 @@ import { useNow } from '@/hooks/useTimeWords';
 
 import { AlertNotices } from './AlertNotices';
 import { ComingDates } from './ComingDates';
-import { REMINDER_LOOKS } from './looks';
+import { TypeTiles } from './TypeTiles';
 
 interface ReminderEditorProps {
   pet: PrivatePet;
@@ -80,20 +79,7 @@ export function ReminderEditor({ pet, saved }: ReminderEditorProps): ReactElemen
         <PetAvatar photo={pet.photo} side={size.circle} />
         <Text variant="subheading">{t('reminders.forPet', { name: pet.name })}</Text>
       </Row>
-      <ChoiceField
-        control={control}
-        name="type"
-        label={t('reminders.fields.type')}
-        choices={REMINDER_TYPES}
-        labelOf={(choice) => t(`reminders.types.${choice}`)}
-        leadingOf={(choice) => (
-          <Icon
-            name={REMINDER_LOOKS[choice].icon}
-            size={size.smallIcon}
-            colour={choice === type ? 'onFill' : tones[REMINDER_LOOKS[choice].tone].ink}
-          />
-        )}
-      />
+      <TypeTiles chosen={type} onChoose={(chosen) => setValue('type', chosen)} />
       <Column gap="xs">
         <TextField control={control} name="title" label={t('reminders.fields.title')} />
         {title === '' && (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -49,15 +49,19 @@ const config: ToastConfig = {
 export function Toasts(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <Toast
-      config={config}
-      position="bottom"
-      bottomOffset={bottom + size.tabBar + size.floatingClearance - space.sm}
-    />
+    <View style={styles.layer}>
+      <Toast
+        config={config}
+        position="bottom"
+        bottomOffset={bottom + size.tabBar + size.floatingClearance - space.sm}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // A hidden toast rests below the screen. Unclipped, it lets a browser scroll the whole app up.
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
     width: '92%',

@@ -1,12 +1,12 @@
 import type { Strings } from '@/i18n/pairs';
 
 export const pets = {
-  emptyTitle: ['A place for your own pets', 'Para sa sarili mong mga alaga'],
+  emptyTitle: ['A place for your own pets', 'Para sa mga alaga mo'],
   emptyBody: [
-    'Birthdays, vet visits, medicines and walks, all in one place. Your pets stay on this device.',
+    'Keep track of birthdays, vet visits, medicines and walks. Your pets are private, and stay on this device.',
     'Birthday, vet, gamot at pasyal, nasa iisang lugar. Sa device na ito lang naka-save ang mga alaga mo.',
   ],
-  addFirst: ['Add your first pet', 'Idagdag ang una mong alaga'],
+  addFirst: ['Add your first pet', 'Ilagay ang unang alaga'],
   add: ['Add a pet', 'Magdagdag ng alaga'],
   privacy: [
     'Your pets stay on this device. Nothing is shared unless you report one missing.',
@@ -45,7 +45,7 @@ export const pets = {
     years_one: ['{{count}} year', '{{count}} taon'],
     years_other: ['{{count}} years', '{{count}} taon'],
   },
-  nextBirthday: ['Next birthday', 'Bago mag-birthday'],
+  nextBirthday: ['Next birthday', 'na lang'],
   birthdayToday: ['Birthday today!', 'Birthday niya ngayon!'],
   happyBirthday: ['Happy birthday, {{name}}!', 'Maligayang kaarawan, {{name}}!'],
   about: ['About {{name}}', 'Tungkol kay {{name}}'],

@@ -48,8 +48,8 @@ export const reminders = {
   weekdays: ['Sun Mon Tue Wed Thu Fri Sat', 'Lin Lun Mar Miy Huw Biy Sab'],
   comingUp: ['Coming up, at {{time}}', 'Mga susunod, tuwing {{time}}'],
   shortMonths: [
-    'When a month lacks that date, it comes on the month’s last day.',
-    'Kapag wala ang petsang iyan sa buwan, sa huling araw ng buwan ito darating.',
+    'In a shorter month, it comes on the last day.',
+    'Sa mas maikling buwan, sa huling araw ito darating.',
   ],
   save: ['Save reminder', 'I-save ang paalala'],
   saved: ['Reminder saved', 'Na-save ang paalala'],

@@ -1,5 +1,6 @@
 import type { PetDetails, PrivatePet } from '@/domain/pets';
 import { newId } from '@/platform/ids';
+import { askToKeepStorage } from '@/platform/storage';
 import { createDeviceStore } from '@/stores/deviceStore';
 import { discardDraftsAbout } from '@/stores/drafts';
 
@@ -21,6 +22,7 @@ export function addPet(details: PetDetails): PrivatePet {
   const createdAt = new Date().toISOString();
   const pet = { ...details, id: newId(), publicDogId: null, farewell: null, createdAt };
   useOwnPetsStore.setState(({ pets }) => ({ pets: [...pets, pet] }));
+  askToKeepStorage().catch(console.warn);
   return pet;
 }
 

@@ -29,15 +29,9 @@ export function putReminder(reminder: Reminder): void {
   changeAll((all) => [...all.filter(({ id }) => id !== reminder.id), reminder]);
 }
 
-export function saveReminder(
-  petId: string,
-  details: ReminderDetails,
-  id: string = newId(),
-): Reminder {
+export function saveReminder(petId: string, details: ReminderDetails, id: string = newId()): void {
   const progress = progressAfterEdit(findReminder(id), details, new Date());
-  const reminder = { ...details, ...progress, id, petId };
-  putReminder(reminder);
-  return reminder;
+  putReminder({ ...details, ...progress, id, petId });
 }
 
 export function updateReminder(id: string, change: Partial<Reminder>): void {
