@@ -13,3 +13,8 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 jest.mock('react-native-maps', () => require('./reactNativeMaps'));
 jest.mock('expo-file-system', () => require('./fileSystem'));
 jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

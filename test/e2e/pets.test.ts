@@ -1,5 +1,5 @@
 import { Person } from '../support/person';
-import { addPhoto, button, expectFirstCard, text } from './support/actions';
+import { addPhoto, button, cards, expectFirstCard, text } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { reminders, saveReminder, startClockAt, startReminder } from './support/pets';
@@ -114,6 +114,8 @@ test('reminders come due after a long sleep, and are ticked, edited and deleted'
   await expect(page.getByRole('alert')).toContainText(['can’t be blank', 'That time has passed']);
   await inspect(page, 'reminder-errors');
   await button(page, 'Anti-rabies shot').click();
+  await page.getByRole('radio', { name: 'Yearly' }).click();
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await page.getByLabel('First date and time').fill('2027-03-01T09:00');
   await saveReminder(page);
   await expect(text(page, /won’t alert you outside this tab/)).toBeVisible();
@@ -151,4 +153,12 @@ test('reminders come due after a long sleep, and are ticked, edited and deleted'
   await expect(reminders(page, 'Upcoming')).toBeHidden();
   await button(page, 'Undo').click();
   await expect(reminders(page, 'Upcoming')).toContainText(/Anti-rabies shot.*Tomorrow, 9:00 AM/);
+
+  await button(page, /^Mark as passed away/).click();
+  await page.locator('textarea').fill('Mabait at laging nakangiti.');
+  await button(page, 'Create the memorial').click();
+  await expect(page).toHaveURL(/memorial$/);
+  await button(page, 'Back').click();
+  await expect(button(page, 'Remembered in Alaala Bantay')).toBeVisible();
+  await expect(cards(page)).toHaveCount(0);
 });

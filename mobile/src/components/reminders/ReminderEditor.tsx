@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -38,15 +38,17 @@ export function ReminderEditor({ pet, saved }: ReminderEditorProps): ReactElemen
   const goBack = useGoBack(`/pets/${pet.id}`);
   const draftKey = `reminder:${pet.id}:${saved?.id ?? 'new'}`;
   const untouched = reminderDraftOf(saved, useNow());
-  const { control, submitOnce, setValue, reset, discardDraft } = useDraftForm(
-    draftKey,
-    reminderDraftSchema(saved),
-    untouched,
-  );
+  const { control, submitOnce, setValue, reset, discardDraft, getFieldState, trigger } =
+    useDraftForm(draftKey, reminderDraftSchema(saved), untouched);
   const [type, title, firstAt, repeat] = useWatch({
     control,
     name: ['type', 'title', 'firstAt', 'repeat'],
   });
+
+  // A time that has passed is fine once the reminder repeats.
+  useEffect(() => {
+    if (getFieldState('firstAt').invalid) void trigger('firstAt');
+  }, [repeat, getFieldState, trigger]);
 
   const save = submitOnce((details) => {
     void saveAndAsk(pet.id, details, saved?.id);

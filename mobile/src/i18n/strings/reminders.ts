@@ -33,7 +33,7 @@ export const reminders = {
     other: ['Other', 'Iba pa'],
   },
   ideas: {
-    vet: ['Anti-rabies shot|5-in-1 vaccine|Check-up', 'Anti-rabies|5-in-1 na bakuna|Check-up'],
+    vet: ['Anti-rabies shot|5-in-1|Check-up', 'Anti-rabies|5-in-1|Check-up'],
     medication: ['Deworming|Tick and flea|Vitamins', 'Purga|Pangontra sa garapata|Vitamins'],
     walk: ['Morning walk|Evening walk', 'Pasyal sa umaga|Pasyal sa hapon'],
     other: ['Bath|Nail trim|Buy dog food', 'Ligo|Gupit ng kuko|Bumili ng dog food'],
