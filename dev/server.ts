@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import { buildServer, type Server, type ServerParts } from '@kapitaso/server/app';
 import { openDatabase } from '@kapitaso/server/db/database';
 import { PRODUCTION_LIMITS, type Limits } from '@kapitaso/server/limits';
@@ -35,6 +37,8 @@ export interface DevServer extends Server {
   advance(ms: number): Promise<void>;
   stop(): Promise<void>;
 }
+
+const PAINTER = fileURLToPath(new URL('../server/src/pages/pictures/painter.ts', import.meta.url));
 
 const UNREACHABLE = 1e9;
 
@@ -76,6 +80,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       pushEnabled: false,
       supportEmail: 'support@kapitaso.test',
     },
+    painterArguments: ['--import', 'tsx', PAINTER],
     webDir,
     logLevel,
     logStream,

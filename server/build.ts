@@ -5,12 +5,13 @@ import { build } from 'esbuild';
 
 import manifest from './package.json';
 
-const outdir = join(import.meta.dirname, 'dist');
+const outdir = join(import.meta.dirname, process.argv[2] ?? 'dist');
 
 await rm(outdir, { recursive: true, force: true });
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/main.ts', 'src/admin.ts'],
+  entryPoints: ['src/main.ts', 'src/admin.ts', 'src/pages/pictures/painter.ts'],
+  entryNames: '[name]',
   outdir,
   bundle: true,
   // Keeps what is imported lazily out of the start-up file.

@@ -62,7 +62,8 @@ export interface Server {
 
 /** Builds the server from what it is handed. The caller may add routes, and then listens. */
 export async function buildServer(parts: ServerParts): Promise<Server> {
-  const { database, clock, mailer, push, photos, limits, site, phoneApps } = parts;
+  const { database, clock, mailer, push, photos, limits, site, phoneApps, painterArguments } =
+    parts;
   const app = await createApi(site, parts);
   const listener = new Listener(database.url, app.log);
   const broadcaster = createBroadcaster(database, app.log);
@@ -75,6 +76,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     limits,
     site,
     phoneApps,
+    painterArguments,
     db: database,
     log: app.log,
     callers: createCallers(database, listener),

@@ -24,6 +24,8 @@ export interface Adapters {
   limits: Limits;
   site: ServerInfo;
   phoneApps?: PhoneApps;
+  /** What Node needs to run pages/pictures/painter, from its source or from the build. */
+  painterArguments: string[];
 }
 
 /** Everything that rules work with. Routes pass it on; queries take its `db` alone. */

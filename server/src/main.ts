@@ -44,6 +44,7 @@ async function main(): Promise<void> {
         packageName: settings.ANDROID_PACKAGE,
       },
     },
+    painterArguments: [fileURLToPath(new URL('painter.js', import.meta.url))],
     webDir: fileURLToPath(new URL('../../mobile/dist', import.meta.url)),
     trustProxy: settings.TRUST_PROXY,
     logLevel: settings.LOG_LEVEL,

@@ -33,6 +33,8 @@ describe('settings', () => {
     ['MAIL_FROM', 'Kapitaso'],
     ['MAP_TILE_URL', 'https://tiles.example/map.png'],
     ['TRUST_PROXY', 'true'],
+    ['IOS_TEAM_ID', 'ph.kapitaso.app'],
+    ['ANDROID_CERT_SHA256', '14:6D:E9'],
   ])('name %s when it is %s', (name, value) => {
     expect(() => readSettings(settingsSchema, { ...REQUIRED, [name]: value })).toThrow(
       `The setting ${name} must`,

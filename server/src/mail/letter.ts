@@ -13,7 +13,7 @@ export interface Letter {
   footnotes: string[];
 }
 
-const TAGLINE: Record<Language, string> = {
+export const TAGLINE: Record<Language, string> = {
   en: 'Every dog has a neighbour.',
   fil: 'Bawat aso, may kapitbahay.',
 };

@@ -2,6 +2,7 @@ import { brand } from '@kapitaso/contract/colours';
 import type { ServerInfo } from '@kapitaso/contract/serverInfo';
 
 import { html, type Markup } from '../html';
+import { TAGLINE } from '../mail/letter';
 import { PUBLIC_ASSETS } from './assets';
 import { icon, type IconName } from './icons';
 import { STYLES } from './styles';
@@ -21,14 +22,9 @@ export function button(href: string, label: string, name: IconName, tone: Tone |
   return html`<a class="button ${tone}" href="${href}">${icon(name)}${label}</a>`;
 }
 
-export function tagline({ say }: Voice): string {
-  return say('Every dog has a neighbour.', 'Bawat aso, may kapitbahay.');
-}
-
-function footer(voice: Voice, site: ServerInfo): Markup {
-  const { say, language } = voice;
+function footer({ say, language }: Voice, site: ServerInfo): Markup {
   return html`<footer>
-    <p><b>Kapitaso</b> · ${tagline(voice)}</p>
+    <p><b>Kapitaso</b> · ${TAGLINE[language]}</p>
     <nav>
       <a href="/rules?lang=${language}">${say('Community rules', 'Mga patakaran')}</a>
       <a href="/privacy?lang=${language}">Privacy</a>

@@ -12,7 +12,7 @@ import { dogPage } from './dog/dogPage';
 import { readSubject } from './dog/subject';
 import { posterOf } from './pictures/poster';
 import { previewOf } from './pictures/preview';
-import { createStudio, fingerprint } from './pictures/studio';
+import { fingerprint, openStudio } from './pictures/studio';
 import { deleteAccountPage } from './policies/deleteAccount';
 import { privacyPage } from './policies/privacy';
 import { rulesPage } from './policies/rules';
@@ -42,7 +42,8 @@ const OPEN = { config: { access: 'public' }, schema: { hide: true } } as const;
 const ABOUT_A_DOG = { ...OPEN, schema: { hide: true, params: z.object({ id: pastedId }) } };
 
 function sharedDogRoutes(app: Api, ctx: Context): void {
-  const studio = createStudio(ctx.photos, ctx.limits.picturesWaiting);
+  const studio = openStudio(ctx);
+  app.addHook('onClose', studio.close);
 
   for (const url of ['/d/:id', '/d/:id/']) {
     app.get(url, ABOUT_A_DOG, async (request, reply) => {
@@ -60,7 +61,7 @@ function sharedDogRoutes(app: Api, ctx: Context): void {
     if (request.headers['if-none-match']?.includes(etag)) {
       return reply.code(304).headers(caching).send();
     }
-    const picture = await studio.preview(preview);
+    const picture = await studio.make(preview);
     return reply.headers(caching).type('image/jpeg').send(picture);
   });
 
@@ -73,7 +74,7 @@ function sharedDogRoutes(app: Api, ctx: Context): void {
     }
 
     const poster = posterOf(subject.dog, voice, ctx.site);
-    const pdf = await studio.poster(poster);
+    const pdf = await studio.make(poster);
     const fileName = ['missing', ...(foldText(poster.name).match(/[a-z\d]+/g) ?? [])].join('-');
     return reply
       .type('application/pdf')

@@ -27,6 +27,7 @@ function createVoice(language: Language): Voice {
     say: (english, filipino) => (language === 'en' ? english : filipino),
     time: formatter({
       weekday: 'short',
+      year: 'numeric',
       month: 'short',
       day: 'numeric',
       hour: 'numeric',

@@ -9,6 +9,7 @@ import { drawnName } from './preview';
 
 /** All that differs from one poster to the next. */
 export interface Poster {
+  look: 'poster';
   /** The one that comes first, where the poster speaks both. */
   language: Language;
   photoKey: string | undefined;
@@ -22,6 +23,7 @@ export interface Poster {
 
 export function posterOf(pet: Profile, voice: Voice, site: ServerInfo): Poster {
   return {
+    look: 'poster',
     language: voice.language,
     photoKey: pet.photoKeys[0],
     name: drawnName(pet, voice),

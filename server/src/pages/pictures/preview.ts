@@ -1,5 +1,6 @@
 import type { Profile } from '@kapitaso/contract/dogs';
 
+import { TAGLINE } from '../../mail/letter';
 import type { Subject } from '../dog/subject';
 import {
   callToAction,
@@ -10,7 +11,6 @@ import {
   placeOf,
   statusOf,
 } from '../dog/wording';
-import { tagline } from '../layout';
 import { otherVoice, type Voice } from '../voice';
 import { drawable } from './drawable';
 
@@ -57,7 +57,7 @@ function wordsFor({ dog, memorial }: Subject, voice: Voice): Omit<Preview, 'phot
       badge,
       lead: say('Safe at home again!', 'Ligtas na siyang nakauwi!'),
       detail: say('Salamat, neighbours.', 'Salamat, mga kapitbahay.'),
-      action: tagline(voice),
+      action: TAGLINE[voice.language],
     };
   }
   return {
@@ -67,7 +67,7 @@ function wordsFor({ dog, memorial }: Subject, voice: Voice): Omit<Preview, 'phot
     detail: dog.name
       ? say('Looked after by neighbours', 'Alaga ng mga kapitbahay')
       : say('The neighbours are choosing a name', 'Pumipili na ang mga kapitbahay'),
-    action: dog.name ? tagline(voice) : callToAction(dog, voice),
+    action: dog.name ? TAGLINE[voice.language] : callToAction(dog, voice),
   };
 }
 

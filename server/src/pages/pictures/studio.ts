@@ -4,58 +4,51 @@ import { LruMap } from 'toad-cache';
 
 import { SECOND_MS } from '@kapitaso/contract/limits';
 
-import type { PhotoStore } from '../../media/photoStore';
+import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
 import { PUBLIC_ASSETS } from '../assets';
-import type { Poster } from './poster';
-import type { Preview } from './preview';
+import type { Order } from './painter';
+import { hirePainter } from './painterProcess';
 
 export interface Studio {
-  preview(preview: Preview): Promise<Buffer>;
-  poster(poster: Poster): Promise<Buffer>;
+  make(order: Order): Promise<Buffer>;
+  close(): Promise<void>;
 }
 
 const MOST_KEPT = 48;
 
-export function fingerprint(order: Preview | Poster): string {
+export function fingerprint(order: Order): string {
   return hash('sha256', JSON.stringify(order)).slice(0, 20);
 }
 
-/**
- * Draws one picture at a time and keeps the latest, so that a link which goes viral costs one
- * drawing. The libraries that draw are loaded with the first order.
- */
-export function createStudio(photos: PhotoStore, mostWaiting: number): Studio {
+/** Draws one picture at a time and keeps the latest, so a link that goes viral costs one drawing. */
+export function openStudio({ photos, limits, painterArguments }: Context): Studio {
+  const painter = hirePainter(painterArguments);
   const finished = new LruMap<Buffer>(MOST_KEPT);
   const waiting = new Map<string, Promise<Buffer>>();
   let lastInLine: Promise<unknown> = Promise.resolve();
 
-  async function make(
-    order: Preview | Poster,
-    draw: (photo: Buffer) => Promise<Buffer>,
-  ): Promise<Buffer> {
-    const key = fingerprint(order);
-    const known = finished.get(key) ?? waiting.get(key);
-    if (known) return known;
-    if (waiting.size >= mostWaiting) throw new Refusal('tooManyRequests').retryAfter(5 * SECOND_MS);
-
-    const drawing = lastInLine
-      .then(async () => {
-        const photo = order.photoKey && (await photos.read(order.photoKey, 'full'));
-        const picture = await draw(photo || PUBLIC_ASSETS.mark.bytes);
-        finished.set(key, picture);
-        return picture;
-      })
-      .finally(() => waiting.delete(key));
-    waiting.set(key, drawing);
-    lastInLine = Promise.allSettled([drawing]);
-    return drawing;
+  async function draw(order: Order, key: string): Promise<Buffer> {
+    const photo = order.photoKey && (await photos.read(order.photoKey, 'full'));
+    const picture = await painter.draw({ order, photo: photo || PUBLIC_ASSETS.mark.bytes });
+    finished.set(key, picture);
+    return picture;
   }
 
   return {
-    preview: (order) =>
-      make(order, async (photo) => (await import('./drawPreview')).drawPreview(order, photo)),
-    poster: (order) =>
-      make(order, async (photo) => (await import('./drawPoster')).drawPoster(order, photo)),
+    async make(order) {
+      const key = fingerprint(order);
+      const known = finished.get(key) ?? waiting.get(key);
+      if (known) return known;
+      if (waiting.size >= limits.picturesWaiting) {
+        throw new Refusal('tooManyRequests').retryAfter(5 * SECOND_MS);
+      }
+
+      const drawing = lastInLine.then(() => draw(order, key)).finally(() => waiting.delete(key));
+      waiting.set(key, drawing);
+      lastInLine = Promise.allSettled([drawing]);
+      return drawing;
+    },
+    close: () => lastInLine.then(painter.dismiss),
   };
 }

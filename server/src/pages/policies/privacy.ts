@@ -63,11 +63,11 @@ export function privacyPage(voice: Voice, site: ServerInfo): WebPage {
     ),
     say(
       'A “Safe with me” message. Only the owner and the finder see it, and moderators if either reports it.',
-      'Ang mensaheng nasa iyo ang nawawalang alaga. Kayo lang ng may-ari ang makakakita, at ang mga moderator kung i-report ito ng isa sa inyo.',
+      'Ang mensaheng “Nasa akin siya”. May-ari at nakapulot lang ang makakakita, at ang mga moderator kung i-report ito ng isa sa kanila.',
     ),
     say(
-      'Your own pets and reminders. They stay on your device, apart from what you put in a missing report.',
-      'Ang sarili mong mga alaga at paalala. Nasa device mo lang ang mga ito, maliban sa ilalagay mo sa report ng nawawala.',
+      'Your own pets and reminders. They stay on your device, and in an iPhone’s own backup. We get only what you put in a missing report.',
+      'Ang sarili mong mga alaga at paalala. Nasa device mo lang ang mga ito, at sa sariling backup ng iPhone. Ang ilalagay mo lang sa report ng nawawala ang makakarating sa amin.',
     ),
   ];
   const kept = [

@@ -18,9 +18,6 @@ h2 {
 section .button {
   margin-top: 12px;
 }
-.points b {
-  display: block;
-}
 .steps {
   counter-reset: step;
 }
