@@ -1,7 +1,7 @@
 import { newActivitySchema } from '@kapitaso/contract/activity';
 import { maskContacts } from '@kapitaso/contract/contactMask';
 import { newMissingPetSchema, type NewMissingPet, type Profile } from '@kapitaso/contract/dogs';
-import { requiredText } from '@kapitaso/contract/fields';
+import { instantField, requiredText } from '@kapitaso/contract/fields';
 import { MINUTE_MS, TEXT_LIMITS } from '@kapitaso/contract/limits';
 import type { Barangay } from '@kapitaso/contract/places';
 import { z } from 'zod';
@@ -21,6 +21,7 @@ const seenAtField = z
   .refine((at): boolean => at !== null, formProblem('required'))
   .pipe(z.string())
   .transform((at) => (at === NOW ? new Date().toISOString() : at))
+  .refine((at) => instantField.safeParse(at).success, formProblem('invalid'))
   .refine((at) => Date.parse(at) <= Date.now() + CLOCK_SLACK_MS, formProblem('futureDate'));
 
 /** Its output is exactly what becomes public. */

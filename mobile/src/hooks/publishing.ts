@@ -5,6 +5,8 @@ import { i18n } from '@/i18n/setup';
 import { confirmByTouch } from '@/platform/haptics';
 import { newId } from '@/platform/ids';
 import { showToast } from '@/platform/toast';
+import { replies } from '@/services/cache/client';
+import { keys } from '@/services/cache/keys';
 import { postAndFollow } from '@/services/outbox/sender';
 import { saveDraft } from '@/stores/drafts';
 import { discardFromOutbox, useOutboxStore } from '@/stores/outbox';
@@ -25,8 +27,11 @@ export function publishMissingReport(petId: string, { place, ...details }: Missi
       barangay: place.barangay,
       body: { ...details, ...pinOf(place), kind: 'missingPet', clientId: dogId, ownerPetId: petId },
     },
-    ({ outcome }) =>
-      outcome === 'sent' && showToast({ message: i18n.t('missing.review.published', { name }) }),
+    ({ outcome }) => {
+      if (outcome === 'sent') showToast({ message: i18n.t('missing.review.published', { name }) });
+      // The reason may be an open report that this phone has not heard of.
+      if (outcome === 'refused') void replies.invalidateQueries({ queryKey: keys.dogLists });
+    },
   );
   updatePet(petId, { publicDogId: dogId });
   confirmByTouch();

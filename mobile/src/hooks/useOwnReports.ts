@@ -8,6 +8,7 @@ import { profileQuery } from '@/services/cache/dogs';
 import { keys } from '@/services/cache/keys';
 import { fetchOwnReports } from '@/services/missingPets';
 import { useOutboxStore } from '@/stores/outbox';
+import { useOwnPet } from '@/stores/private/pets';
 import { useIsSignedIn } from '@/stores/session';
 
 // Asked once a launch and when a dog changes, so that adding or editing a pet causes no request.
@@ -39,4 +40,10 @@ export function useOpenReport({ id, publicDogId }: PrivatePet): MaybePending<Dog
 
 export function useRefusedReport(petId: string): UnsentReport | undefined {
   return useOutboxStore(({ refused }) => unsentReportOf(petId, refused));
+}
+
+/** The pet on this phone whose form can mend this report, if the server has refused it. */
+export function usePetOfRefusedReport(reportId: string): PrivatePet | undefined {
+  const body = useOutboxStore(({ refused }) => refused.find(({ id }) => id === reportId)?.body);
+  return useOwnPet(body && 'ownerPetId' in body ? body.ownerPetId : undefined);
 }

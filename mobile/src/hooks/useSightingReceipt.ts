@@ -12,7 +12,7 @@ import { postAndFollow } from '@/services/outbox/sender';
 
 export interface SightingReceipt {
   sightingId: string;
-  dogId: string;
+  pet: Dog;
   withMe: boolean;
   verdict: Verdict;
 }
@@ -27,7 +27,7 @@ export function closeReceipt(): void {
 export function sendSighting(pet: Dog, { place, ...sighting }: Sighting): void {
   const sightingId = newId();
   const show = (verdict: Verdict): void =>
-    useSightingReceipt.setState({ sightingId, dogId: pet.id, withMe: sighting.withMe, verdict });
+    useSightingReceipt.setState({ sightingId, pet, withMe: sighting.withMe, verdict });
 
   show({ outcome: 'waiting', progress: {} });
   postAndFollow(

@@ -21,6 +21,8 @@ interface StoryFormOptions {
   draftKey: string;
   told?: Story;
   save: SaveStory;
+  /** Has the last word on a valid story, and may ask the user first. */
+  beforeSaving?: (proceed: () => void) => void;
   /** Unlike the story, the date cannot take the focus and so bring itself into view. */
   onWrongDate?: () => void;
 }
@@ -32,6 +34,7 @@ export function useStoryForm({
   draftKey,
   told = UNTOLD,
   save,
+  beforeSaving = (proceed) => proceed(),
   onWrongDate,
 }: StoryFormOptions): StoryForm {
   const form = useDraftForm(draftKey, storyFormSchema, told);
@@ -51,7 +54,7 @@ export function useStoryForm({
       form.setFocus('story');
     },
     submit: form.handleSubmit(
-      (story) => saving.mutate(story),
+      (story) => beforeSaving(() => saving.mutate(story)),
       (errors) => !errors.story && onWrongDate?.(),
     ),
     saving: saving.isPending,

@@ -19,6 +19,7 @@ interface FarewellFormProps {
   backTo: Href;
   submitLabel: string;
   save: SaveStory;
+  beforeSaving?: (proceed: () => void) => void;
   /** Says what sending the form will do. */
   children: ReactNode;
 }
@@ -29,6 +30,7 @@ export function FarewellForm({
   backTo,
   submitLabel,
   save,
+  beforeSaving,
   children,
 }: FarewellFormProps): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +38,7 @@ export function FarewellForm({
   const form = useStoryForm({
     draftKey: farewellDraftKey(id),
     save,
+    beforeSaving,
     onWrongDate: () => page.current?.scrollToEnd({ animated: false }),
   });
   return (

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { useReportFate } from '@/components/missing/owner/useReportFate';
 import { Notice } from '@/components/ui/Notice';
 import type { PrivatePet } from '@/domain/pets';
 import { updatePet } from '@/stores/private/pets';
@@ -12,26 +11,19 @@ import { ReturnTo } from './ReturnTo';
 
 export function PetFarewell({ pet }: { pet: PrivatePet }): ReactElement {
   const { t } = useTranslation();
-  const { id, name, publicDogId } = pet;
+  const { id, name } = pet;
+  const { settle, question } = useReportFate(pet);
   if (pet.farewell) return <ReturnTo href={`/pets/${id}`} />;
   return (
     <FarewellForm
       departed={pet}
       backTo={`/pets/${id}`}
       submitLabel={t('farewell.create')}
+      beforeSaving={settle}
       save={(story) => updatePet(id, { farewell: { ...story, at: new Date().toISOString() } })}
     >
       <Notice icon="lock-closed" text={t('farewell.pet', { name })} />
-      {publicDogId ? (
-        <Notice tone="accent" text={t('farewell.petReport', { name })}>
-          <Button
-            small
-            look="quiet"
-            label={t('farewell.openReport')}
-            onPress={() => router.push(`/dogs/${publicDogId}`)}
-          />
-        </Notice>
-      ) : null}
+      {question}
     </FarewellForm>
   );
 }

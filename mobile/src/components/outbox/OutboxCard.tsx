@@ -14,12 +14,12 @@ import { Text } from '@/components/ui/Text';
 import { corner, size } from '@/design/tokens';
 import { photosOf, typedTextOf, type OutboxItem } from '@/domain/outbox/items';
 import { useOutboxActions } from '@/hooks/useOutboxActions';
+import { usePetOfRefusedReport } from '@/hooks/useOwnReports';
 import { usePhotoIntake } from '@/hooks/usePhotoIntake';
 import { useTimeWords } from '@/hooks/useTimeWords';
 import { refusalText } from '@/i18n/errorText';
 import { copyText } from '@/platform/sharing';
 import { showToast } from '@/platform/toast';
-import { useOwnPet } from '@/stores/private/pets';
 
 function kindOf(item: OutboxItem, t: TFunction): string {
   if (item.kind === 'activity') return t(`activity.types.${item.body.type}`);
@@ -44,9 +44,7 @@ export function OutboxCard({
   const signInHelps = objection?.code === 'signInRequired' || objection?.code === 'dailyTagLimit';
   const refusedTag =
     refused && item.kind === 'dog' && item.body.kind !== 'missingPet' ? item : null;
-  const refusedPet = useOwnPet(
-    refused && 'ownerPetId' in item.body ? item.body.ownerPetId : undefined,
-  );
+  const refusedPet = usePetOfRefusedReport(item.id);
 
   async function replace(old: string): Promise<void> {
     const [photo] = await intake.take('gallery', 1);

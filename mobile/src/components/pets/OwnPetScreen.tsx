@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/frame/Screen';
-import { OwnReportRow } from '@/components/missing/owner/OwnReportRow';
+import { ReportStanding } from '@/components/missing/owner/ReportStanding';
 import { Agenda } from '@/components/reminders/Agenda';
 import { AddRow } from '@/components/ui/AddRow';
 import { Button } from '@/components/ui/Button';
@@ -41,7 +41,7 @@ export function OwnPetScreen({ pet }: { pet: PrivatePet }): ReactElement {
         />
       }
     >
-      {report && <OwnReportRow report={report} />}
+      <ReportStanding rounded pet={pet} />
       <PetPortrait pet={pet} onAddPhoto={edit} />
       {pet.birthday ? (
         <BirthdayTiles name={pet.name} birthday={pet.birthday} />

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +24,7 @@ interface SheetProps {
   footer?: ReactNode;
   /** Fills the screen, and leaves padding and scrolling to its content. */
   tall?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -36,7 +37,14 @@ function settle(drop: Animated.Value): void {
   }).start();
 }
 
-export function Sheet({ title, onClose, footer, tall, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  tall,
+  scrollRef,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -68,7 +76,11 @@ export function Sheet({ title, onClose, footer, tall, children }: SheetProps): R
         {tall ? (
           <View style={{ flex: 1 }}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         )}

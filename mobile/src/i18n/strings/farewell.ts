@@ -60,9 +60,4 @@ export const farewell = {
     'This stays on your device. {{name}} moves to Alaala, under “Your pets”, and any reminders stop.',
     'Sa device mo lang ito. Ililipat si {{name}} sa Alaala, sa “Mga alaga mo”, at titigil ang mga paalala.',
   ],
-  petReport: [
-    'If {{name}}’s missing report is still open, this doesn’t close it.',
-    'Kung bukas pa ang missing report ni {{name}}, hindi iyon isasara nito.',
-  ],
-  openReport: ['Open the report', 'Buksan ang report'],
 } as const satisfies Strings;

@@ -6,11 +6,11 @@ export const missing = {
     step: ['Step {{step}} of 2', 'Hakbang {{step}} sa 2'],
     lastSeen: ['Where did you last see {{name}}?', 'Saan mo huling nakita si {{name}}?'],
     pinHint: [
-      'Slipped out from home? Pin the street corner, not your gate.',
-      'Nakalabas ng bahay? Sa kanto ilagay ang pin, huwag sa gate mo.',
+      'Lost from home? Pin the corner, not your gate.',
+      'Sa bahay nawala? Kanto ang i-pin, huwag ang gate.',
     ],
     when: ['Last seen', 'Huling nakita'],
-    looks: ['What should neighbours look for?', 'Ano ang hahanapin ng mga kapitbahay?'],
+    looks: ['What should neighbours look for?', 'Paano siya makikilala?'],
     photoHint: ['The first one goes on the poster.', 'Ang una ang ilalagay sa poster.'],
     description: ['Description', 'Paglalarawan'],
     descriptionHint: [
@@ -41,8 +41,8 @@ export const missing = {
       'Ang pangalan at e-mail mo, at ang birthday, notes at mga paalala ni {{name}}.',
     ],
     signInNext: [
-      'Next you’ll sign in by e-mail, so that sightings can reach you.',
-      'Magsa-sign in ka muna sa e-mail, para makarating sa iyo ang balita.',
+      'Next you’ll sign in, so sightings can reach you.',
+      'Magsa-sign in ka muna, para mabalitaan ka.',
     ],
     publish: ['Publish report', 'I-publish ang report'],
     published: [

@@ -1,5 +1,4 @@
-import type { Dog } from '@kapitaso/contract/dogs';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -10,7 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { objectionIn } from '@/domain/outbox/verdict';
-import { closeReceipt, type SightingReceipt } from '@/hooks/useSightingReceipt';
+import { closeReceipt, useSightingReceipt, type SightingReceipt } from '@/hooks/useSightingReceipt';
 import { refusalText } from '@/i18n/errorText';
 
 const BADGES = {
@@ -24,13 +23,7 @@ function openOutbox(): void {
   router.push('/outbox');
 }
 
-export function ReceiptSheet({
-  dog,
-  receipt: { verdict, withMe },
-}: {
-  dog: Dog;
-  receipt: SightingReceipt;
-}): ReactElement {
+function Receipt({ pet, verdict, withMe }: SightingReceipt): ReactElement {
   const { t } = useTranslation();
   const objection = objectionIn(verdict);
   const outcome = objection ? 'refused' : verdict.outcome;
@@ -51,15 +44,21 @@ export function ReceiptSheet({
         )
       }
     >
-      <BadgedPhoto dog={dog} side={112} {...BADGES[outcome]} />
+      <BadgedPhoto dog={pet} side={112} {...BADGES[outcome]} />
       <Column gap="sm" role="status">
         <Text variant="heading" centred>
           {headline}
         </Text>
         <Text colour="muted" centred>
-          {objection ? refusalText(objection) : t(body, { name: dog.name ?? '' })}
+          {objection ? refusalText(objection) : t(body, { name: pet.name ?? '' })}
         </Text>
       </Column>
     </Sheet>
   );
+}
+
+/** Says what became of the sighting just sent, also where the profile under it cannot load. */
+export function ReceiptSheet({ dogId }: { dogId: string }): ReactElement | null {
+  const receipt = useSightingReceipt();
+  return useIsFocused() && receipt?.pet.id === dogId ? <Receipt {...receipt} /> : null;
 }

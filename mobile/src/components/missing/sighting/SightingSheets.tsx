@@ -6,18 +6,16 @@ import { SeenHereSheet } from '@/components/activity/SeenHereSheet';
 import { useSightingReceipt } from '@/hooks/useSightingReceipt';
 
 import { ISawThemSheet } from './ISawThemSheet';
-import { ReceiptSheet } from './ReceiptSheet';
 
 // The form is open while the profile's address says so, which lets a link or a feed card open it.
 export const openSightingSheet = (): void => router.setParams({ sighting: 'new' });
 const close = (): void => router.setParams({ sighting: undefined });
 
-/** The sighting form over a profile, and then the word on what became of it. */
+/** The sighting form over a profile: a missing pet's, or a stray's. */
 export function SightingSheets({ dog }: { dog: Dog }): ReactElement | null {
   const { sighting } = useLocalSearchParams<{ sighting?: string }>();
   const receipt = useSightingReceipt();
-  if (!useIsFocused()) return null;
-  if (receipt?.dogId === dog.id) return <ReceiptSheet dog={dog} receipt={receipt} />;
+  if (!useIsFocused() || receipt?.pet.id === dog.id) return null;
   if (sighting && dog.status === 'missing') return <ISawThemSheet dog={dog} onClose={close} />;
   if (sighting && dog.status === 'active') return <SeenHereSheet dog={dog} onClose={close} />;
   return null;

@@ -12,12 +12,13 @@ import { useTimeWords } from '@/hooks/useTimeWords';
 
 interface StopRowProps {
   stop: TrailStop;
+  note?: string | null;
   isTop: boolean;
   /** For the owner alone. */
   onDismiss?: (activityId: string) => void;
 }
 
-export function StopRow({ stop, isTop, onDismiss }: StopRowProps): ReactElement {
+export function StopRow({ stop, note, isTop, onDismiss }: StopRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { dayAndClock } = useTimeWords();
@@ -41,6 +42,7 @@ export function StopRow({ stop, isTop, onDismiss }: StopRowProps): ReactElement 
             .filter(Boolean)
             .join(' · ')}
         </Text>
+        {note ? <Text variant="caption" numberOfLines={2}>{`“${note}”`}</Text> : null}
       </Column>
       {onDismiss && activityId !== null && (
         <Button
@@ -70,5 +72,5 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.missing,
   },
   drawn: { backgroundColor: colours.missing },
-  words: { paddingVertical: 10 },
+  words: { gap: 2, paddingVertical: 10 },
 }));

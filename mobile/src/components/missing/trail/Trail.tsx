@@ -13,6 +13,7 @@ import { themedStyles } from '@/design/theme';
 import { space } from '@/design/tokens';
 import type { MaybePending } from '@/domain/outbox/pending';
 import { abridged, areaOfTrail, stopsOf, type TrailStop } from '@/domain/trail';
+import { useTimeline } from '@/hooks/useTimeline';
 
 import { StopRow } from './StopRow';
 import { WholeTrailSheet } from './WholeTrailSheet';
@@ -28,12 +29,15 @@ export function Trail({ dog }: { dog: MaybePending<Profile> }): ReactElement {
   const [showingAll, setShowingAll] = useState(false);
   const [doubted, setDoubted] = useState<string | null>(null);
   const stops = useMemo(() => stopsOf(dog), [dog]);
+  // The notes of the newest stops come with Recent activity, at no extra request.
+  const entries = useTimeline(dog.id, 'all').rows.filter((row) => row.kind === 'entry');
   const isSought = dog.status === 'missing' && !dog.pending;
   const more = stops.length - MOST_ROWS;
 
   const rowOf = (stop: TrailStop): ReactElement => (
     <StopRow
       stop={stop}
+      note={entries.find(({ key }) => key === stop.activityId)?.entry.note}
       isTop={stop === stops.at(-1)}
       onDismiss={isSought && dog.mine ? setDoubted : undefined}
     />
