@@ -1,9 +1,9 @@
-import filipino from 'filipino-badwords-list';
 import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
 
 import { foldText } from '@kapitaso/contract/text';
 
 import { Refusal } from '../refusal';
+import { FILIPINO_PROFANITY, INNOCENT_PHRASES, INNOCENT_WORDS } from './wordLists';
 
 const english = new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers });
 
@@ -11,13 +11,10 @@ const english = new RegExpMatcher({ ...englishDataset.build(), ...englishRecomme
 const BEFORE_A_STEM = /^(mother|bull|dumb|jack|dip)?$/;
 const AFTER_A_STEM = /^(e?s|e?d|e?rs?|ing?|t?y|ots?|head|face|hole)?$/;
 
-// Foods and breeds that dogs are named after, though the lists would catch them.
-const INNOCENT = /\b(leche flan|dulce de leche|cumin|cocker)\b/g;
+const INNOCENT = new RegExp(`\\b(${INNOCENT_PHRASES.join('|').replaceAll(' ', '[ -]?')})\\b`, 'g');
 
 // A doubled letter may be spelling, as in Booboo; a tripled one is emphasis.
 const unstretched = (word: string): string => word.replace(/(.)\1{2,}/g, '$1');
-
-const FILIPINO_PHRASES = filipino.array.map((phrase) => phrase.replace(/\W/g, ''));
 
 const LOOK_ALIKE_LETTERS: Record<string, string> = {
   0: 'o',
@@ -49,7 +46,9 @@ function wholeWordsOf(name: string): string[] {
 /** Whole words only, so that Puti, Cassie and Batangas pass. */
 export function isProfane(name: string): boolean {
   return wholeWordsOf(name).some(
-    (word) => FILIPINO_PHRASES.includes(unstretched(word)) || isEnglishProfanity(word),
+    (word) =>
+      !INNOCENT_WORDS.has(unstretched(word)) &&
+      (FILIPINO_PROFANITY.has(unstretched(word)) || isEnglishProfanity(word)),
   );
 }
 
