@@ -28,7 +28,8 @@ function boundedText(limit: number, clean: Cleaner): z.ZodString {
     .refine(
       (text) => countCharacters(text) <= limit,
       problem('tooLong', `Use at most ${limit} characters.`, limit),
-    );
+    )
+    .meta({ maxLength: limit });
 }
 
 export function requiredText(limit: number, clean: Cleaner = cleanText): z.ZodString {
@@ -74,8 +75,17 @@ export function commaSeparated<Output>(list: z.ZodType<Output>): z.ZodType<Outpu
 export const idField = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idField });
 
-export const instantField = z.iso
-  .datetime({ offset: true })
+/** ISO 8601 lets "08:30:00+08:00" be written "08:30+0800" or "08:30+08", as some libraries do. */
+function inFullForm(instant: string): string {
+  return instant
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/([+-]\d\d):?(\d\d)?$/, (_, hours, minutes = '00') => `${hours}:${minutes}`);
+}
+
+export const instantField = z
+  .string()
+  .overwrite(inFullForm)
+  .check(z.iso.datetime({ offset: true }))
   .refine((instant) => Date.parse(instant) >= 0, 'Use a time from 1970 on.');
 export const dateField = z.iso.date().refine((date) => date >= '1970', 'Use a date from 1970 on.');
 

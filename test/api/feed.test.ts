@@ -35,6 +35,13 @@ describe('the feed', () => {
     expect(idsOf(await nobody.list(`/dogs?bbox=${streetAround(place)}`))).toEqual(order);
   });
 
+  it('takes a blank parameter for one that was left out', async () => {
+    await barangayOfStrays(1);
+    expect(await nobody.get('/dogs?barangay=&bbox=&page=&followed=%20')).toEqual(
+      await nobody.get('/dogs'),
+    );
+  });
+
   it('gives each of 25 dogs once, though another is tagged between pages', async () => {
     const { place, dogs, path } = await barangayOfStrays(25);
     const first = await nobody.get(path);

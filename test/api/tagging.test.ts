@@ -65,6 +65,14 @@ describe('tagging a dog', () => {
     });
   });
 
+  it.each(['08:00:00+0800', '08:00:00+08', '08:00+08:00', '05:30:00.000000+0530', '00:00:00Z'])(
+    'reads the time %s',
+    async (time) => {
+      const dog = await (await passerBy()).tag({ at: `2020-06-01T${time}` });
+      expect(dog.lastActivityAt).toBe('2020-06-01T00:00:00.000Z');
+    },
+  );
+
   it('dates a tag by when it happened, but never in the future', async () => {
     const tagger = await passerBy();
     const at = ago(DAY_MS);

@@ -9,7 +9,7 @@ import { sql } from './database';
 /** One row more than a page, which tells whether another page follows. */
 export const PAGE_LIMIT = sql`limit ${sql.lit(PAGE_SIZE + 1)}`;
 
-export const instantPart = z.iso.datetime().refine((instant) => instant >= '1970');
+export const instantPart = z.iso.datetime({ precision: 3 }).refine((instant) => instant >= '1970');
 export const numberPart = z
   .string()
   .regex(/^\d{1,15}$/)

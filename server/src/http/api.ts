@@ -28,6 +28,7 @@ export type Api = FastifyInstance<
 export interface HttpOptions extends LogOptions {
   /** The proxies whose word on a client's address is taken. */
   trustProxy?: string[];
+  shutdownGraceMs?: number;
 }
 
 /** The reply schema of a route that has nothing to say. */
@@ -36,9 +37,14 @@ export const NO_CONTENT = { 204: z.void() };
 const LARGEST_BODY_BYTES = 64 * 1024;
 const LARGEST_SOCKET_MESSAGE_BYTES = 8 * 1024;
 
+/** `?barangay=&page=` asks for the same as no query at all. */
+function withoutBlanks(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => String(value).trim()));
+}
+
 function checkWithZod(app: Api): void {
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
-    const parsed = schema.safeParse(input);
+    const parsed = schema.safeParse(httpPart === 'querystring' ? withoutBlanks(input) : input);
     if (parsed.success) return { value: parsed.data };
     // Nothing lives at an address that is not well formed.
     return {
@@ -77,12 +83,13 @@ function acceptEmptyBodies(app: Api): void {
   );
 }
 
-/** A connection whose request was under way at a shutdown would otherwise be kept alive after it. */
-function hangUpWhenClosing(app: Api): void {
+/** At a shutdown, each connection ends with its request. One that has stalled is not waited for. */
+function hangUpWhenClosing(app: Api, graceMs = 20 * SECOND_MS): void {
   app.addHook('preClose', async () => {
     if (!app.server.listening) return;
     const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
-    app.server.once('close', () => clearInterval(sweep));
+    const deadline = setTimeout(() => app.server.closeAllConnections(), graceMs);
+    app.server.once('close', () => [sweep, deadline].forEach(clearTimeout));
   });
 }
 
@@ -105,7 +112,7 @@ export async function createApi(site: ServerInfo, options: HttpOptions): Promise
   checkWithZod(app);
   answerAsDeclared(app);
   acceptEmptyBodies(app);
-  hangUpWhenClosing(app);
+  hangUpWhenClosing(app, options.shutdownGraceMs);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new Refusal('notFound'), request, reply));
 

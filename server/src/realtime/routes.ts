@@ -1,5 +1,8 @@
+import { z } from 'zod';
+
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { Refusal } from '../refusal';
 import { Audience } from './audience';
 import { unpack } from './broadcasts';
 import { attend, CLOSE } from './connection';
@@ -25,9 +28,18 @@ export function realtimeRoutes(app: Api, ctx: Context): void {
     for (const socket of app.websocketServer.clients) socket.close(CLOSE.serviceRestart);
   });
 
-  app.get('/ws', { websocket: true, config: { access: 'public' } }, (socket, { ip }) => {
-    socket.on('close', () => countSocket(ip, -1));
-    if (countSocket(ip, 1) <= ctx.limits.ipSockets) attend(socket, audience, ctx);
-    else socket.close(CLOSE.tryAgainLater, 'Too many sockets from this address');
+  app.route({
+    method: 'GET',
+    url: '/ws',
+    config: { access: 'public' },
+    schema: { summary: 'The WebSocket of live events', response: { 101: z.void() } },
+    handler() {
+      throw new Refusal('invalid', 'Open this address as a WebSocket.');
+    },
+    wsHandler(socket, { ip }) {
+      socket.on('close', () => countSocket(ip, -1));
+      if (countSocket(ip, 1) <= ctx.limits.ipSockets) attend(socket, audience, ctx);
+      else socket.close(CLOSE.tryAgainLater, 'Too many sockets from this address');
+    },
   });
 }
