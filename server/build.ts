@@ -10,7 +10,7 @@ const outdir = join(import.meta.dirname, process.argv[2] ?? 'dist');
 await rm(outdir, { recursive: true, force: true });
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/main.ts', 'src/admin.ts', 'src/pages/pictures/painter.ts'],
+  entryPoints: ['src/main.ts', 'src/pages/pictures/painter.ts'],
   entryNames: '[name]',
   outdir,
   bundle: true,

@@ -35,6 +35,11 @@ describe('settings', () => {
     ['TRUST_PROXY', 'true'],
     ['IOS_TEAM_ID', 'ph.kapitaso.app'],
     ['ANDROID_CERT_SHA256', '14:6D:E9'],
+    ['TRUST_PROXY', '0.0.0.0/0'],
+    ['PUBLIC_URL', 'https://example.test/kapitaso'],
+    ['MAIL_FROM', 'Kapitaso hello@kapitaso.example'],
+    ['DATABASE_CONNECTIONS', '1'],
+    ['DATABASE_CONNECTIONS', '2.5'],
   ])('name %s when it is %s', (name, value) => {
     expect(() => readSettings(settingsSchema, { ...REQUIRED, [name]: value })).toThrow(
       `The setting ${name} must`,

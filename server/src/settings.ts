@@ -14,17 +14,25 @@ export const settingsSchema = z.object({
     /^postgres(ql)?:\/\//,
     'must be an address such as postgres://user:password@localhost/kapitaso',
   ),
-  DATABASE_CONNECTIONS: z.coerce.number('must be a number').int().min(2).default(10),
+  DATABASE_CONNECTIONS: z.coerce
+    .number('must be a whole number from 2 up')
+    .int()
+    .min(2)
+    .default(10),
   PORT: text
     .refine((port) => /^\d+$/.test(port) && Number(port) <= 65_535, 'must be a port number')
     .transform(Number),
   HOST: text,
-  PUBLIC_URL: urlWith(/^https?$/, 'https://kapitaso.example').transform((url) =>
-    url.replace(/\/+$/, ''),
-  ),
+  PUBLIC_URL: urlWith(/^https?$/, 'https://kapitaso.example')
+    .transform((url) => new URL(url.replace(/\/+$/, '')))
+    .refine(({ href, origin }) => href === `${origin}/`, 'must name a host alone, with no path')
+    .transform(({ origin }) => origin),
   MEDIA_DIR: text,
   SMTP_URL: urlWith(/^smtps?$/, 'smtps://user:password@mail.example'),
-  MAIL_FROM: text.regex(/[^\s<]+@[^\s>]+/, 'must hold an e-mail address'),
+  MAIL_FROM: text.regex(
+    /^([^\s<>]+@[^\s<>]+|[^<>]*<[^\s<>]+@[^\s<>]+>)$/,
+    'must be a sender such as Kapitaso <hello@kapitaso.example>',
+  ),
   SUPPORT_EMAIL: z.email('must be an e-mail address').optional(),
   PUSH_URL: urlWith(/^https?$/, 'http://localhost:8088').optional(),
   IOS_BUNDLE_ID: text.default(APP_ID),
@@ -61,6 +69,7 @@ export const settingsSchema = z.object({
         ),
       ),
     )
+    .refine((proxies) => !proxies.some((range) => range.endsWith('/0')), 'must not trust everybody')
     .optional(),
   LOG_LEVEL: z
     .enum(

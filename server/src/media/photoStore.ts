@@ -1,4 +1,4 @@
-import { access, constants, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import { RENDITION_NAMES, RENDITIONS, type Rendition, type Renditions } from './renditions';
@@ -11,6 +11,13 @@ export interface PhotoStore {
 }
 
 const UNFINISHED = '.part';
+
+/** A file's new name outlasts a power cut only once its folder is flushed, which Windows cannot do. */
+async function flushFolder(path: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}
 
 export async function openDiskPhotoStore(folder: string): Promise<PhotoStore> {
   await mkdir(folder, { recursive: true });
@@ -29,12 +36,14 @@ export async function openDiskPhotoStore(folder: string): Promise<PhotoStore> {
     remove,
     async write(key, renditions) {
       try {
-        await mkdir(dirname(pathOf(key, 'full')), { recursive: true });
+        const shelf = dirname(pathOf(key, 'full'));
+        await mkdir(shelf, { recursive: true });
         for (const rendition of RENDITION_NAMES) {
           const path = pathOf(key, rendition);
           await writeFile(path + UNFINISHED, renditions[rendition], { flush: true });
           await rename(path + UNFINISHED, path);
         }
+        await flushFolder(shelf);
       } catch (error) {
         await remove(key);
         throw error;

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import fastq from 'fastq';
+
 import { DAY_MS } from '@kapitaso/contract/limits';
 
 import type { Caller } from '../accounts/callers';
@@ -23,9 +25,15 @@ import {
 // A phone that is away for longer is told `photoUnknown`, and uploads again.
 const UNATTACHED_KEPT_MS = 30 * DAY_MS;
 
+// A decoded photo takes 8 MB and one of Node's four threads, which also read files and compress.
+const PHOTOS_AT_ONCE = 2;
+const darkroom = fastq.promise(
+  async (upload: Buffer) => (await import('./renderPhoto')).renderPhoto(upload),
+  PHOTOS_AT_ONCE,
+);
+
 export async function uploadPhoto(ctx: Context, caller: Caller, upload: Buffer): Promise<string> {
-  const { renderPhoto } = await import('./renderPhoto');
-  const renditions = await renderPhoto(upload);
+  const renditions = await darkroom.push(upload);
   const key = randomUUID();
   // The row comes first, so that the sweep knows of every file that a crash could leave.
   await insertPhoto(ctx.db, key, caller.id, ctx.clock.now());

@@ -16,7 +16,13 @@ import { RENDITIONS } from './renditions';
 // Short, so that the photos of a dog that is hidden soon leave every cache.
 const CACHING = { public: 'public, max-age=300, must-revalidate', private: 'private, no-store' };
 
+const LARGEST_FORM_BYTES = PHOTO_LIMITS.bytes + 16 * 1024;
+
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  // The parser would read all of it before refusing, on the sender's prepaid data.
+  if (Number(request.headers['content-length']) > LARGEST_FORM_BYTES) {
+    throw new Refusal('photoTooLarge');
+  }
   try {
     const part = await request.file();
     if (part?.fieldname === 'photo') return await part.toBuffer();
