@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyRequest, FastifySchema } from 'fastify';
 
 import type { ErrorCode } from '@kapitaso/contract/errors';
 
@@ -8,20 +8,22 @@ import { Refusal } from '../refusal';
 import type { Api } from './api';
 import { createBudgets, type Budget } from './rateLimits';
 
-/**
- * Who may call a route. Whether a record is the caller's own is for its feature's rules to say.
- * - `public`: anybody, with or without a token
- * - `session`: any valid token, a banned user's too
- * - `contributor`: anybody with a token who is not banned
- * - `signedIn`: a contributor with an e-mail address
- * - `moderator`
- */
-export type Access = 'public' | 'session' | 'contributor' | 'signedIn' | 'moderator';
+/** Who may call a route. Whether a record is the caller's own is for its feature's rules to say. */
+export const ACCESS_RULES = {
+  public: 'Anybody, with or without a token',
+  session: "Any valid token, a banned user's too",
+  contributor: 'Anybody with a token who is not banned',
+  signedIn: 'A signed-in user who is not banned',
+  moderator: 'A moderator',
+};
+
+export type Access = keyof typeof ACCESS_RULES;
 
 export interface GuardedRoute {
   method: string;
   url: string;
   access: Access;
+  schema?: FastifySchema;
 }
 
 declare module 'fastify' {
@@ -59,9 +61,9 @@ export async function guardRoutes(app: Api, ctx: Context): Promise<GuardedRoute[
   const spend = await createBudgets(app, ctx.limits);
   const routes: GuardedRoute[] = [];
 
-  app.addHook('onRoute', ({ method, url, config }) => {
+  app.addHook('onRoute', ({ method, url, config, schema }) => {
     if (!config?.access) throw new Error(`${method} ${url} declares no access rule.`);
-    routes.push({ method: String(method), url, access: config.access });
+    routes.push({ method: String(method), url, access: config.access, schema });
   });
 
   app.decorateRequest('caller', null);
