@@ -1,45 +1,19 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { json, text } from 'node:stream/consumers';
-
-import { SMTPServer } from 'smtp-server';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createSmtpMailer } from '@kapitaso/server/mail/smtpMailer';
 import { createPushRelay } from '@kapitaso/server/notifications/pushRelay';
 
-import type { Json, Person } from '../support/person';
+import { startPushServer, startSmtpServer } from '../support/outsideServers';
+import type { Person } from '../support/person';
 import { openTown } from '../support/town';
 
 const { server, passerBy, passersBy } = await openTown();
 
 describe('the SMTP mailer', () => {
   it('signs in to the server and hands it the mail, and rejects when that fails', async () => {
-    const received: { to: string[]; message: string }[] = [];
-    const smtp = new SMTPServer({
-      disabledCommands: ['STARTTLS'],
-      allowInsecureAuth: true,
-      disableReverseLookup: true,
-      onAuth: ({ password }, _session, done) =>
-        done(password === 'p@ss' ? null : new Error('Wrong password'), { user: 'app' }),
-      async onData(stream, { envelope }, done) {
-        received.push({
-          to: envelope.rcptTo.map(({ address }) => address),
-          message: await text(stream),
-        });
-        done();
-      },
-    });
-    const socket = smtp.listen(0, '127.0.0.1');
-    await once(socket, 'listening');
-    onTestFinished(() => smtp.close());
-
+    const { received, url } = await startSmtpServer();
     const mailerWith = (password: string) =>
-      createSmtpMailer(
-        `smtp://app:${password}@127.0.0.1:${(socket.address() as AddressInfo).port}`,
-        'Kapitaso <hello@kapitaso.test>',
-      );
+      createSmtpMailer(url.replace('p%40ss', password), 'Kapitaso <hello@kapitaso.test>');
     const mail = {
       to: 'nena@example.test',
       subject: 'Kumusta',
@@ -61,20 +35,9 @@ describe('the SMTP mailer', () => {
   });
 });
 
-async function startPushServer() {
-  const pushServer = { requests: [] as Json[], status: 200, logs: [] as object[] };
-  const http = createServer(async (request, response) => {
-    pushServer.requests.push({ url: request.url, ...((await json(request)) as object) });
-    response.writeHead(pushServer.status).end(JSON.stringify({ counts: 1, logs: pushServer.logs }));
-  }).listen(0, '127.0.0.1');
-  await once(http, 'listening');
-  onTestFinished(() => void http.close());
-
-  const relay = createPushRelay(
-    server.ctx.db,
-    `http://127.0.0.1:${(http.address() as AddressInfo).port}`,
-    'ph.example.app',
-  );
+async function startRelay() {
+  const pushServer = await startPushServer();
+  const relay = createPushRelay(server.ctx.db, pushServer.url, 'ph.example.app');
   const alert = (person: Person) =>
     relay.send(String(person.id), 'Title', 'Body', { dogId: 'dog-1' });
   return { pushServer, alert };
@@ -85,7 +48,7 @@ const register = (person: Person, token: string, platform = 'android') =>
 
 describe('the push relay', () => {
   it("reaches each of an account's phones in the form that its platform needs", async () => {
-    const { pushServer, alert } = await startPushServer();
+    const { pushServer, alert } = await startRelay();
     const [android, iphone] = await passersBy(2);
     await register(android, 'droid');
     await register(iphone, 'apple', 'ios');
@@ -111,7 +74,7 @@ describe('the push relay', () => {
   });
 
   it('sends nothing to a phone that another user registered, or that signed out', async () => {
-    const { pushServer, alert } = await startPushServer();
+    const { pushServer, alert } = await startRelay();
     const [seller, buyer] = await passersBy(2);
     for (const person of [seller, buyer]) await register(person, 'second-hand');
 
@@ -124,7 +87,7 @@ describe('the push relay', () => {
   });
 
   it('rejects when a retry could help, but not for a device that is gone', async () => {
-    const { pushServer, alert } = await startPushServer();
+    const { pushServer, alert } = await startRelay();
     const person = await passerBy();
     await register(person, 'flaky');
 
