@@ -47,11 +47,14 @@ function describeReply(
   return { description, content: Object.fromEntries(types.map((type) => [type, { schema }])) };
 }
 
-export function describeRoute({ access, schema = {} }: GuardedRoute): FastifySchema {
+export function describeRoute({ url, access, schema = {} }: GuardedRoute): FastifySchema {
   const replies = Object.entries(schema.response ?? { 200: z.unknown() }).map(([status, reply]) => [
     status,
     describeReply(STATUS_CODES[status], reply as z.ZodType, schema.produces),
   ]);
+  const refusal = url.startsWith('/d/')
+    ? describeReply('A page that says why not', z.string(), ['text/html'])
+    : describeReply('Refused', RECORDS.Error);
 
   return {
     ...schema,
@@ -60,6 +63,6 @@ export function describeRoute({ access, schema = {} }: GuardedRoute): FastifySch
     description: `Access: ${ACCESS_RULES[access]}.`,
     'x-access': access,
     security: access === 'public' ? [{}, { token: [] }] : [{ token: [] }],
-    response: { ...Object.fromEntries(replies), default: describeReply('Refused', RECORDS.Error) },
+    response: { ...Object.fromEntries(replies), default: refusal },
   } as FastifySchema;
 }

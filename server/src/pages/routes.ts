@@ -39,14 +39,27 @@ const pastedId = z
   .pipe(idField);
 
 const OPEN = { config: { access: 'public' }, schema: { hide: true } } as const;
-const ABOUT_A_DOG = { ...OPEN, schema: { hide: true, params: z.object({ id: pastedId }) } };
+const dogParams = z.object({ id: pastedId });
+
+interface AboutADog {
+  config: typeof OPEN.config;
+  schema: { summary: string; produces: string[]; params: typeof dogParams };
+}
+
+function aboutADog(summary: string, type: string): AboutADog {
+  return { ...OPEN, schema: { summary, produces: [type], params: dogParams } };
+}
 
 function sharedDogRoutes(app: Api, ctx: Context): void {
   const studio = openStudio(ctx);
   app.addHook('onClose', studio.close);
 
+  const page = aboutADog('The page behind a shared link', 'text/html');
+  const jpeg = aboutADog("The picture in a shared link's preview", 'image/jpeg');
+  const printable = aboutADog("A missing pet's poster", 'application/pdf');
+
   for (const url of ['/d/:id', '/d/:id/']) {
-    app.get(url, ABOUT_A_DOG, async (request, reply) => {
+    app.get(url, page, async (request, reply) => {
       const voice = voiceFor(request);
       const subject = await readSubject(ctx, request.params.id);
       return sendPage(reply, await dogPage(ctx, subject, voice), voice, ctx.site);
@@ -54,7 +67,7 @@ function sharedDogRoutes(app: Api, ctx: Context): void {
   }
 
   // Whatever version the address names, the answer is today's picture.
-  app.get('/d/:id/preview.jpg', ABOUT_A_DOG, async (request, reply) => {
+  app.get('/d/:id/preview.jpg', jpeg, async (request, reply) => {
     const preview = previewOf(await readSubject(ctx, request.params.id), voiceFor(request));
     const etag = `"${fingerprint(preview)}"`;
     const caching = { etag, 'cache-control': 'no-cache', vary: 'accept-language' };
@@ -65,7 +78,7 @@ function sharedDogRoutes(app: Api, ctx: Context): void {
     return reply.headers(caching).type('image/jpeg').send(picture);
   });
 
-  app.get('/d/:id/poster.pdf', ABOUT_A_DOG, async (request, reply) => {
+  app.get('/d/:id/poster.pdf', printable, async (request, reply) => {
     const voice = voiceFor(request);
     const subject = await readSubject(ctx, request.params.id);
     if (subject.dog.status !== 'missing') {
