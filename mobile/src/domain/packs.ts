@@ -20,8 +20,8 @@ const SAME_SPOT = degreesOf(15);
 const CLOSEST_VIEW = degreesOf(100);
 const STREET_CORNER = degreesOf(300);
 const ZOOM_MARGIN = 1.5;
-/** A tap zooms in to at most this share of the view, which is always a whole step. */
-const LEAST_ZOOM = 0.45;
+/** A tap zooms in to at most this share of the view, which is two whole steps. */
+const LEAST_ZOOM = 0.24;
 
 export function countTogether(packs: Headcount[]): Headcount {
   return {

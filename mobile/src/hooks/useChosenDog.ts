@@ -1,4 +1,3 @@
-import type { TrailPoint } from '@kapitaso/contract/dogs';
 import { bboxAround, type Bbox } from '@kapitaso/contract/geo';
 import type { MapPin } from '@kapitaso/contract/map';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
@@ -7,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { areInTheClear, viewFraming } from '@/domain/mapAreas';
 import { isOnTheMap, mapPinOf } from '@/domain/mapMarkers';
 import type { MaybePending } from '@/domain/outbox/pending';
-import { showToast } from '@/platform/toast';
+import { stopsOf, type TrailStop } from '@/domain/trail';
+import { showToast, type ToastContent } from '@/platform/toast';
 
 import { useProfile } from './useProfile';
 
 const STREET_RADIUS_M = 200;
-const NO_TRAIL: TrailPoint[] = [];
 
 /** The dog that the map was opened for, if any. */
 export interface DogLink {
@@ -22,7 +21,7 @@ export interface DogLink {
 
 interface ChosenDog {
   chosen: MaybePending<MapPin> | undefined;
-  trail: TrailPoint[];
+  trail: TrailStop[];
   choose: (dogId: string | null) => void;
 }
 
@@ -38,39 +37,38 @@ export function useChosenDog(
 
   const { dog, gone } = useProfile(dogId);
   const status = gone ? 'hidden' : dog?.status;
-  const departure = status && !isOnTheMap(status) ? status : null;
+  const pin = pins.find(({ id }) => id === dogId);
+  // A pin outranks a saved profile, since a moderator may have restored the dog.
+  const departure = !pin && status && !isOnTheMap(status) ? status : null;
   const chosen = useMemo(
-    () => (departure ? undefined : (pins.find(({ id }) => id === dogId) ?? (dog && mapPinOf(dog)))),
-    [departure, pins, dogId, dog],
+    () => (departure ? undefined : (pin ?? (dog && mapPinOf(dog)))),
+    [departure, pin, dog],
   );
-  const trail = chosen?.status === 'missing' && dog ? dog.trail : NO_TRAIL;
-
-  const bringIntoView = useEffectEvent(() => {
-    if (!chosen) return;
-    const points = [chosen, ...trail];
-    if (link.dogId) {
-      camera.show(viewFraming(points, bboxAround(chosen, STREET_RADIUS_M)));
-      link.onFollowed();
-    } else if (!areInTheClear(points, camera.view)) {
-      camera.show(viewFraming(points, camera.view));
-    }
-  });
-  useEffect(() => bringIntoView(), [chosen?.id, trail.length]);
-  useEffect(() => void (link.dogId && bringIntoView()), [link.dogId]);
-
-  const sayGoodbye = useEffectEvent(() => {
-    if (!departure) return;
-    showToast({
-      message: t(`map.left.${departure}`, { name: dog?.name ?? '' }),
-      tone: departure === 'found' ? 'good' : 'primary',
-    });
-    if (link.dogId) link.onFollowed();
-  });
-  useEffect(() => sayGoodbye(), [departure, dogId, link.dogId]);
+  const trail = useMemo(() => (dog && status === 'missing' ? stopsOf(dog) : []), [dog, status]);
 
   function choose(next: string | null): void {
     if (link.dogId) link.onFollowed();
     setDogId(next);
+  }
+
+  const bringIntoView = useEffectEvent(() => {
+    if (link.dogId && (chosen ?? departure)) link.onFollowed();
+    if (!chosen) return;
+    const points = [chosen, ...trail];
+    if (link.dogId) camera.show(viewFraming(points, bboxAround(chosen, STREET_RADIUS_M)));
+    else if (!areInTheClear(points, camera.view)) camera.show(viewFraming(points, camera.view));
+  });
+  useEffect(() => bringIntoView(), [chosen?.id, trail.length, departure]);
+  useEffect(() => void (link.dogId && bringIntoView()), [link.dogId]);
+
+  const [goodbye, setGoodbye] = useState<ToastContent>();
+  useEffect(() => goodbye && showToast(goodbye), [goodbye]);
+  if (departure && !link.dogId) {
+    setDogId(null);
+    setGoodbye({
+      message: t(`map.left.${departure}`, { name: dog?.name ?? '' }),
+      tone: departure === 'found' ? 'good' : 'primary',
+    });
   }
 
   return { chosen, trail, choose };

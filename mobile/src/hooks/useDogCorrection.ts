@@ -5,12 +5,16 @@ import { useState } from 'react';
 import { isRefusal } from '@/domain/failures';
 import { isDevicePhoto } from '@/domain/photos';
 import { confirmByTouch } from '@/platform/haptics';
+import { showToast } from '@/platform/toast';
 import { amendProfile } from '@/services/cache/dogs';
 import { correctDog } from '@/services/dogs';
 import { uploadPhoto } from '@/services/media';
 
 /** Sends a correction, after uploading its new photos. A second try uploads none of them twice. */
-export function useDogCorrection(dogId: string): UseMutationResult<Profile, Error, DogCorrection> {
+export function useDogCorrection(
+  dogId: string,
+  thanks: string,
+): UseMutationResult<Profile, Error, DogCorrection> {
   const [uploaded] = useState(() => new Map<string, string>());
 
   async function keyOf(photo: string): Promise<string> {
@@ -27,6 +31,7 @@ export function useDogCorrection(dogId: string): UseMutationResult<Profile, Erro
     onSuccess: (profile) => {
       confirmByTouch();
       amendProfile(dogId, profile);
+      showToast({ message: thanks });
     },
     onError: (error) => isRefusal(error, 'photoUnknown') && uploaded.clear(),
   });

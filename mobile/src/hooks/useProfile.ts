@@ -33,16 +33,17 @@ export function useProfile(wantedId: string | null): ProfileState {
   const dogId = wantedId ?? '';
   const outbox = useOutboxItems();
   const unsent = useUnsentDog(dogId);
+  const isOnServer = wantedId !== null && !unsent;
   // Coming back into view refetches it, for no events are heard behind another screen.
   const focused = useIsFocused();
   const query = useQuery({
     ...profileQuery(dogId),
-    enabled: wantedId !== null && !unsent && focused,
+    enabled: isOnServer && focused,
   });
 
   const soon = useCoalesced(EVENT_BURST_MS);
   useLiveEvents({ dogIds: query.data ? [query.data.id] : [] }, (event) => {
-    if (!unsent && (event.type === 'reconnected' || event.dogId === dogId))
+    if (isOnServer && (event.type === 'reconnected' || event.dogId === dogId))
       soon(() => refreshDog(dogId));
   });
 

@@ -1,6 +1,3 @@
-import missingPin from '@assets/markers/missing.png';
-import strayPin from '@assets/markers/stray.png';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,10 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/design/tokens';
 
-const LEGEND = [
-  { status: 'active', picture: strayPin },
-  { status: 'missing', picture: missingPin },
-] as const;
+import { Legend } from './Legend';
 
 interface MapTallyProps {
   /** Or why there is none. */
@@ -32,16 +26,7 @@ export function MapTally({ count, onList }: MapTallyProps): ReactElement {
     <Row gap="md" style={styles.content}>
       <Column style={styles.words}>
         <Text variant="label">{tally}</Text>
-        <Row wrap aria-hidden style={styles.legend}>
-          {LEGEND.map(({ status, picture }) => (
-            <Row key={status} style={styles.key}>
-              <Image source={picture} style={styles.pin} />
-              <Text variant="caption" colour="muted">
-                {t(`dog.status.${status}`)}
-              </Text>
-            </Row>
-          ))}
-        </Row>
+        <Legend />
       </Column>
       {canList && <Icon name="list" colour="primary" />}
     </Row>
@@ -60,9 +45,6 @@ export function MapTally({ count, onList }: MapTallyProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.md, paddingVertical: 6 },
-  words: { flexShrink: 1 },
-  legend: { rowGap: 0, marginLeft: -2 },
-  key: { gap: 2 },
-  pin: { width: 16, height: 18 },
+  content: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  words: { flexShrink: 1, gap: 2 },
 });

@@ -1,10 +1,12 @@
-import type { TrailPoint } from '@kapitaso/contract/dogs';
 import type { MapPin } from '@kapitaso/contract/map';
 import type { TFunction } from 'i18next';
 
 import type { Pack } from '@/domain/packs';
+import { abridged, type TrailStop } from '@/domain/trail';
 import type { TimeWords } from '@/i18n/timeWords';
 import type { MapMarker } from '@/platform/map/types';
+
+const MOST_STOPS = 20;
 
 export function dogMarker(t: TFunction, pin: MapPin): MapMarker {
   const { id, lat, lng, barangay } = pin;
@@ -24,10 +26,10 @@ export function packMarker(t: TFunction, pack: Pack): MapMarker {
   return { id, lat, lng, label, look: { kind: 'cluster', count, hasMissing } };
 }
 
-/** Every stop but the last, which is where the pet's own pin stands. */
-export function stopMarkers(t: TFunction, { ago }: TimeWords, trail: TrailPoint[]): MapMarker[] {
-  return trail.slice(0, -1).map(({ lat, lng, barangay, at }, index) => {
-    const number = index + 1;
+/** The latest stop gets none, since the pet's own pin stands there. */
+export function stopMarkers(t: TFunction, { ago }: TimeWords, trail: TrailStop[]): MapMarker[] {
+  const earlier = abridged(trail, MOST_STOPS).filter(({ latest }) => !latest);
+  return earlier.map(({ lat, lng, barangay, at, number }) => {
     const label = t('map.markers.stop', { number, barangay, when: ago(at) });
     return {
       id: `stop ${number}`,

@@ -2,6 +2,7 @@ import type { Profile } from '@kapitaso/contract/dogs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FollowButton } from '@/components/following/FollowButton';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { usePoster } from '@/hooks/useMissingPet';
@@ -23,8 +24,10 @@ export function SpreadTheWord({ dog, message, onUpdate }: SpreadTheWordProps): R
     <Row wrap>
       <Button {...LOOK} icon="share-social" label={t('missing.shareLink')} onPress={share} />
       <Button {...LOOK} icon="print" label={t('missing.poster')} onPress={openPoster} />
-      {dog.mine && (
+      {dog.mine ? (
         <Button {...LOOK} icon="megaphone" label={t('missing.update.post')} onPress={onUpdate} />
+      ) : (
+        <FollowButton dog={dog} />
       )}
     </Row>
   );

@@ -85,12 +85,7 @@ export function Ballot({ dog, poll }: { dog: Profile; poll: Poll }): ReactElemen
         <EmptyState picture="pets" title={t('poll.noNames')} body={t('poll.noNamesBody')} />
       )}
       {suggesting && (
-        <SuggestionSheet
-          dogId={dog.id}
-          poll={poll}
-          onSuggested={setPicked}
-          onClose={() => setSuggesting(false)}
-        />
+        <SuggestionSheet dogId={dog.id} poll={poll} onClose={() => setSuggesting(false)} />
       )}
     </Screen>
   );

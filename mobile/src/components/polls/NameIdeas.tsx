@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
@@ -20,13 +19,18 @@ export function NameIdeas({ names, chosen, onChoose }: NameIdeasProps): ReactEle
   if (names.length === 0) return <Text colour="muted">{t('poll.suggest.ownIdea')}</Text>;
   return (
     <Section minor title={t('poll.suggest.ideas')}>
-      <Column gap="xs" role="radiogroup" aria-label={t('poll.suggest.ideas')}>
+      <Column gap="sm" role="radiogroup" aria-label={t('poll.suggest.ideas')}>
         {byInitial(names).map(([initial, group]) => (
           <Row key={initial} align="flex-start">
-            <Text aria-hidden variant="subheading" colour="accentText" style={styles.initial}>
+            <Text
+              aria-hidden
+              variant="subheading"
+              colour="accentText"
+              style={{ minWidth: 20, paddingTop: space.md - 1 }}
+            >
               {initial}
             </Text>
-            <Row wrap fill style={styles.chips}>
+            <Row wrap fill style={{ rowGap: 0, columnGap: 6 }}>
               {group.map((name) => (
                 <Chip
                   key={name}
@@ -43,8 +47,3 @@ export function NameIdeas({ names, chosen, onChoose }: NameIdeasProps): ReactEle
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  initial: { minWidth: 20, paddingTop: space.md - 1 },
-  chips: { rowGap: 0, columnGap: 6 },
-});

@@ -43,7 +43,7 @@ export function OptionRow({ poll, option: { name, votes }, choice }: OptionRowPr
   const standing = (
     <Column fill gap="sm">
       <Row>
-        <Row wrap fill style={styles.name}>
+        <Row wrap fill style={{ minHeight: space.xl, rowGap: space.xs }}>
           <Text variant="subheading">{name}</Text>
           {badges.map((badge) => (
             <Pill key={badge} {...BADGES[badge]} label={t(`poll.${badge}`)} />
@@ -94,5 +94,4 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.card,
   },
   picked: { borderColor: colours.primary, boxShadow: `0 0 0 1px ${colours.primary}` },
-  name: { minHeight: 24, rowGap: space.xs },
 }));

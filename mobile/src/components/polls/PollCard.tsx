@@ -25,7 +25,7 @@ export function PollCard({ dog }: { dog: MaybePending<Profile> }): ReactElement 
 
   if (poll?.status === 'open') {
     return (
-      <PollBanner poll={poll} picture={<Rosette icon="sparkles" />}>
+      <PollBanner poll={poll} picture={<Rosette icon="pricetag" />}>
         <Button small look="accent" label={t(`poll.${nextStep(poll)}`)} onPress={openPoll} />
       </PollBanner>
     );
@@ -47,7 +47,7 @@ export function PollCard({ dog }: { dog: MaybePending<Profile> }): ReactElement 
   return (
     <Card>
       <ListRow
-        icon="sparkles"
+        icon="pricetag"
         tone="accent"
         title={t('poll.absent.unsent.title')}
         subtitle={t('poll.absent.unsent.body')}

@@ -26,19 +26,12 @@ import { NameIdeas } from './NameIdeas';
 interface SuggestionSheetProps {
   dogId: string;
   poll: Poll;
-  /** Gets the name as the poll spells it. */
-  onSuggested: (name: string) => void;
   onClose: () => void;
 }
 
 const isAboutName = (error: unknown): boolean => isRefusal(error, 'nameNotAllowed');
 
-export function SuggestionSheet({
-  dogId,
-  poll,
-  onSuggested,
-  onClose,
-}: SuggestionSheetProps): ReactElement {
+export function SuggestionSheet({ dogId, poll, onClose }: SuggestionSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useDraftForm(`suggestion:${poll.id}`, pollNameSchema, { name: '' });
   const typed = useWatch({ control: form.control, name: 'name' });
@@ -54,7 +47,6 @@ export function SuggestionSheet({
     const name = optionNamed(updated, sent)?.name ?? sent;
     const outcome = updated.mySuggestion === name ? 'added' : 'alreadyThere';
     form.discardDraft();
-    onSuggested(name);
     onClose();
     showToast({ message: t(`poll.suggest.${outcome}`, { name }) });
   }
@@ -70,7 +62,7 @@ export function SuggestionSheet({
   return (
     <Sheet
       tall
-      title={t('poll.suggest.title')}
+      title={t('poll.suggest.heading')}
       onClose={onClose}
       footer={
         <>

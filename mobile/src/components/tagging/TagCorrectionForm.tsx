@@ -7,6 +7,7 @@ import type { ScrollView } from 'react-native';
 import { ColoursField, MarksField, SexField, TemperamentField } from '@/components/form/DogFields';
 import { PhotosField } from '@/components/form/PhotosField';
 import { TextField } from '@/components/form/TextField';
+import { UnsavedDraft } from '@/components/form/UnsavedDraft';
 import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice, Notice } from '@/components/ui/Notice';
@@ -15,23 +16,21 @@ import { tagAsItStands, tagCorrectionSchema } from '@/domain/tagCorrectionForm';
 import { useDogCorrection } from '@/hooks/useDogCorrection';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useGoBack } from '@/hooks/useGoBack';
-import { showToast } from '@/platform/toast';
 
 export function TagCorrectionForm({ dog }: { dog: Profile }): ReactElement {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
   const draftKey = `tagCorrection:${dog.id}`;
-  const { control, handleSubmit, discardDraft } = useDraftForm(
+  const { control, handleSubmit, reset, discardDraft } = useDraftForm(
     draftKey,
     tagCorrectionSchema,
     tagAsItStands(dog),
   );
-  const correction = useDogCorrection(dog.id);
+  const correction = useDogCorrection(dog.id, t('tagCorrection.saved'));
   const goBack = useGoBack(`/dogs/${dog.id}`);
 
   function finish(): void {
     discardDraft();
-    showToast({ message: t('tagCorrection.saved') });
     goBack();
   }
 
@@ -53,6 +52,7 @@ export function TagCorrectionForm({ dog }: { dog: Profile }): ReactElement {
         </>
       }
     >
+      <UnsavedDraft draftKey={draftKey} onDiscard={() => reset(tagAsItStands(dog))} />
       <PhotosField
         control={control}
         name="photoKeys"
@@ -69,7 +69,7 @@ export function TagCorrectionForm({ dog }: { dog: Profile }): ReactElement {
       ) : (
         <Notice
           tone="accent"
-          icon={dog.name ? 'ribbon' : 'sparkles'}
+          icon={dog.name ? 'ribbon' : 'pricetag'}
           title={dog.name ?? t('dog.unnamed')}
           text={t(dog.name ? 'errors.nameLocked' : 'tagCorrection.nameInPoll')}
         />

@@ -33,7 +33,7 @@ export const poll = {
   ],
   voted: ['You voted for {{name}}', 'Ibinoto mo ang {{name}}'],
   yourVote: ['Your vote', 'Boto mo'],
-  yourIdea: ['Your suggestion', 'Mungkahi mo'],
+  yourIdea: ['Your idea', 'Mungkahi mo'],
   invite: ['Ask neighbours to vote', 'Yayaing bumoto ang iba'],
   needsConnection: [
     'Voting needs a connection. Try again when you’re online.',
@@ -45,6 +45,7 @@ export const poll = {
   ],
   suggest: {
     title: ['Suggest a name', 'Magmungkahi ng pangalan'],
+    heading: ['Suggest a name', 'Magmungkahi'],
     example: ['Type one, or pick below', 'Mag-type, o pumili sa ibaba'],
     hint: ['You have one suggestion.', 'Isang beses ka lang makakapagmungkahi.'],
     ideas: ['Filipino favourites', 'Mga paboritong pangalan'],

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { UnsavedDraft } from '@/components/form/UnsavedDraft';
 import { pinOf } from '@/domain/formFields';
 import { draftFromProfile, missingFormSchema, type MissingDetails } from '@/domain/missingForms';
-import { useReportCorrection } from '@/hooks/useReportCorrection';
+import { useDogCorrection } from '@/hooks/useDogCorrection';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useGoBack } from '@/hooks/useGoBack';
 
@@ -17,7 +17,7 @@ export function CorrectReport({ dog }: { dog: Profile }): ReactElement {
   const goBack = useGoBack(profile);
   const draftKey = `correct:${dog.id}`;
   const form = useDraftForm(draftKey, missingFormSchema, draftFromProfile(dog));
-  const correction = useReportCorrection(dog.id);
+  const correction = useDogCorrection(dog.id, t('missing.correct.done'));
 
   function save({ place, ...details }: MissingDetails): void {
     const onSuccess = (): void => {

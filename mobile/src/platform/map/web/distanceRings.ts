@@ -10,11 +10,25 @@ export const STREET_ZOOM = 14;
 
 const RING_STEPS_M = [10, 25, 50, 100, 250, 500, 1000];
 const LEAST_RING_GAP = 48;
+const CAPTION_HEIGHT = 14;
 
 export function shortDistance(metres: number): string {
   return metres < 995
     ? `${Number(metres.toPrecision(2))} m`
     : `${Number((metres / 1000).toPrecision(2))} km`;
+}
+
+function subjectOf(markers: MapMarker[]): Point | undefined {
+  return (
+    markers.find(({ selected }) => selected) ??
+    markers.find(({ look }) => markers.length === 1 || (look.kind === 'trailStop' && look.latest))
+  );
+}
+
+/** The strip of the view along which the rings' distances are written. */
+export function ringCaptionsBox(map: L.Map, markers: MapMarker[]): L.Bounds {
+  const { x, y } = map.latLngToContainerPoint(subjectOf(markers) ?? map.getCenter());
+  return L.bounds([0, y - CAPTION_HEIGHT / 2], [x - LEAST_RING_GAP, y + CAPTION_HEIGHT / 2]);
 }
 
 function ringsIcon(metresPerPixel: number): L.DivIcon {
@@ -55,11 +69,7 @@ export function attachDistanceRings(map: L.Map): (markers: MapMarker[]) => void 
   });
 
   return (markers) => {
-    subject =
-      markers.find(({ selected }) => selected) ??
-      markers.find(
-        ({ look }) => markers.length === 1 || (look.kind === 'trailStop' && look.latest),
-      );
+    subject = subjectOf(markers);
     follow();
   };
 }

@@ -5,6 +5,7 @@ import { brand } from '@/design/tokens';
 import { drawMarker } from '@/platform/map/markerArt';
 import type { MapMarker } from '@/platform/map/types';
 
+import { ringCaptionsBox, STREET_ZOOM } from './distanceRings';
 import { barangayCaptions, placeNames, signposts, type Name } from './nameCandidates';
 import { PANES, textElement } from './panes';
 
@@ -65,6 +66,7 @@ export function attachNames(map: L.Map): { update: (changes: Partial<Content>) =
       const corner = map.latLngToContainerPoint(marker).subtract([width / 2, anchorY]);
       return L.bounds(corner, corner.add([width, height]));
     });
+    if (map.getZoom() >= STREET_ZOOM) markerBoxes.push(ringCaptionsBox(map, content.markers));
     const nameBoxes: L.Bounds[] = [];
     const kept = new Map<string, L.Marker>();
 
