@@ -21,10 +21,23 @@ test.each([1, 30, 500, 100_000])('markers %d m apart count every dog once', (met
   const packs = gatherPacks({ pins, clusters: [cell] }, degreesOf(metres));
   expect(countTogether(packs)).toMatchObject({ count: 1100, missing: 23 });
 
-  const places = packs.map(({ lng }) => lng).sort();
+  const places = packs
+    .filter(({ missing }) => !missing)
+    .map(({ lng }) => lng)
+    .sort();
   expect(places.filter((lng, n) => lng - places[n - 1] < degreesOf(metres))).toEqual([]);
   const reordered = gatherPacks({ pins: pins.reverse(), clusters: [cell] }, degreesOf(metres));
   expect(reordered).toEqual(packs);
+});
+
+test('a missing pet keeps its own pin where a stray would be counted in', () => {
+  const counts = (neighbour) =>
+    gatherPacks({ pins: [pin('a'), neighbour], clusters: [] }, degreesOf(100)).map(
+      ({ count }) => count,
+    );
+  expect(counts(pin('b', 60))).toEqual([2]);
+  expect(counts(pin('b', 60, 'missing'))).toEqual([1, 1]);
+  expect(counts(pin('b', 10, 'missing'))).toEqual([2]);
 });
 
 test('a tap zooms in for as long as that can take a pack apart', () => {

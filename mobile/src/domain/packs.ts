@@ -22,6 +22,8 @@ const STREET_CORNER = degreesOf(300);
 const ZOOM_MARGIN = 1.5;
 /** A tap zooms in to at most this share of the view, which is two whole steps. */
 const LEAST_ZOOM = 0.24;
+/** A missing pet keeps its own pin until that would all but cover another marker. */
+const MISSING_PET_REACH = 0.4;
 
 export function countTogether(packs: Headcount[]): Headcount {
   return {
@@ -38,6 +40,12 @@ function packOfOne(pin: MapPin): Pack {
   return { id, lat, lng, count: 1, missing, bbox: areaAround(pin), pins: [pin] };
 }
 
+function crowd(one: Pack, other: Pack, reach: number): boolean {
+  const withMissingPet = [one, other].some(({ pins }) => pins[0]?.status === 'missing');
+  const gap = Math.max(Math.abs(one.lat - other.lat), Math.abs(one.lng - other.lng));
+  return gap < reach * (withMissingPet ? MISSING_PET_REACH : 1);
+}
+
 /** Joins markers less than `reach` degrees apart, which would hide each other on the screen. */
 export function gatherPacks({ pins, clusters }: MapMarkers, reach: number): Pack[] {
   const counted = clusters.map((cluster) => ({ ...cluster, id: cluster.bbox.join(), pins: [] }));
@@ -47,10 +55,7 @@ export function gatherPacks({ pins, clusters }: MapMarkers, reach: number): Pack
   );
   const groups: { leader: Pack; members: Pack[] }[] = [];
   for (const pack of loose) {
-    const near = groups.find(
-      ({ leader }) =>
-        Math.abs(leader.lat - pack.lat) < reach && Math.abs(leader.lng - pack.lng) < reach,
-    );
+    const near = groups.find(({ leader }) => crowd(leader, pack, reach));
     if (near) near.members.push(pack);
     else groups.push({ leader: pack, members: [pack] });
   }
