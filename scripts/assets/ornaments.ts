@@ -62,13 +62,13 @@ const ORNAMENTS = {
     460,
     260,
     line(
-      'M18 30h.1M64 150h.1M88 74h.1M132 18h.1M176 8h.1M246 14h.1M292 30h.1M318 12h.1M346 168h.1M424 52h.1M440 148h.1M30 214h.1M108 232h.1M396 236h.1M372 22h.1',
+      'M18 84h.1M64 150h.1M88 74h.1M136 22h.1M176 8h.1M246 14h.1M282 30h.1M352 118h.1M346 168h.1M420 68h.1M440 148h.1M30 214h.1M108 232h.1M396 236h.1',
       CREAM,
       2,
       0.6,
     ),
     line(
-      'M44 62h.1M120 124h.1M96 188h.1M150 42h.1M210 20h.1M274 6h.1M338 66h.1M404 134h.1M448 14h.1M366 210h.1M12 128h.1',
+      'M44 62h.1M120 124h.1M96 188h.1M150 42h.1M210 20h.1M274 6h.1M338 66h.1M404 134h.1M448 204h.1M366 210h.1M12 128h.1',
       CREAM,
       1.4,
       0.4,
@@ -77,10 +77,20 @@ const ORNAMENTS = {
     sparkle(118, 70, 3.5, CREAM),
     sparkle(70, 198, 3.5, CREAM),
     sparkle(384, 176, 5, CANDLE),
-    sparkle(334, 36, 3.5, CREAM),
+    sparkle(368, 84, 3.5, CREAM),
     sparkle(436, 96, 4, CREAM),
   ),
-  moon: sheet(40, 44, shape('M20 2C-4 6 -4 40 22 42Q32 42 38 34C18 38 8 16 20 2Z', CANDLE)),
+  moon: sheet(
+    64,
+    48,
+    place(
+      { x: 24, y: 2, scale: 0.8 },
+      shape('M20 2C-4 6 -4 40 22 42Q32 42 38 34C18 38 8 16 20 2Z', CANDLE),
+    ),
+    sparkle(53, 13, 4, CREAM),
+    sparkle(9, 12, 3, CREAM),
+    line('M14 38h.1M60 42h.1', CREAM, 1.8, 0.6),
+  ),
   rooftops: sheet(
     460,
     64,

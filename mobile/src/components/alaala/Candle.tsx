@@ -26,6 +26,7 @@ export function Candle({ lit, scale = 1, flickers }: CandleProps): ReactElement 
 
   useEffect(() => {
     if (!moving) return light.setValue(Number(lit));
+    breath.setValue(0);
     const burning = Animated.parallel([
       Animated.timing(light, { ...MOTION, toValue: 1, duration: KINDLING_MS }),
       Animated.loop(

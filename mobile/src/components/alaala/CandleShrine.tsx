@@ -14,10 +14,14 @@ import { Shrine } from './Shrine';
 export function CandleShrine({ memorial }: { memorial: FullMemorial }): ReactElement {
   const { t } = useTranslation();
   const { ofDog } = useLifeWords();
-  const { dog, candles, litToday } = memorial;
+  const { dog, candles, litToday, occasion } = memorial;
   const candle = useCandle(dog.id);
   return (
-    <Shrine epitaph={ofDog(memorial)} lit={litToday}>
+    <Shrine
+      epitaph={ofDog(memorial)}
+      occasion={occasion && t(`alaala.occasions.${occasion}`)}
+      lit={litToday}
+    >
       <Text variant="subheading" colour="onPhoto" aria-live="polite">
         {candles > 0 ? t('alaala.candle.count', { count: candles }) : t('alaala.candle.none')}
       </Text>

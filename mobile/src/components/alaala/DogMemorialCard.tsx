@@ -27,7 +27,7 @@ export const DogMemorialCard = memo(function DogMemorialCard({
             icon={candles > 0 ? 'flame' : 'flame-outline'}
             colour="accentText"
             text={
-              candles > 0 ? t('alaala.candle.count', { count: candles }) : t('alaala.candle.none')
+              candles > 0 ? t('alaala.candle.brief', { count: candles }) : t('alaala.candle.light')
             }
           />
           {life.feedings > 0 && (

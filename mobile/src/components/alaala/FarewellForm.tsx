@@ -18,6 +18,7 @@ interface FarewellFormProps {
   departed: { id: string; name: string | null; photo: string | null | undefined };
   backTo: Href;
   submitLabel: string;
+  hint?: string;
   save: SaveStory;
   beforeSaving?: (proceed: () => void) => void;
   /** Says what sending the form will do. */
@@ -29,6 +30,7 @@ export function FarewellForm({
   departed: { id, name, photo },
   backTo,
   submitLabel,
+  hint,
   save,
   beforeSaving,
   children,
@@ -60,7 +62,7 @@ export function FarewellForm({
         </Row>
       </DuskSky>
       {children}
-      <StoryFields form={form} withPrompts />
+      <StoryFields form={form} hint={hint} withPrompts />
     </Screen>
   );
 }

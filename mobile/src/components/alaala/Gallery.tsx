@@ -32,7 +32,7 @@ export function Gallery({ dogId }: { dogId: string }): ReactElement | null {
       onPress={() => setViewing(index)}
       style={[styles.print, { transform: [{ rotate: index % 2 ? '1.5deg' : '-1.5deg' }] }]}
     >
-      <Photo photo={item.key} size="thumb" style={styles.photo} />
+      <Photo photo={item.key} size="card" style={styles.photo} />
       <Text variant="caption" colour="muted" centred style={styles.caption}>
         {date(item.at)}
       </Text>

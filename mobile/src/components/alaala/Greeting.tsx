@@ -27,6 +27,6 @@ export function Greeting(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  words: { padding: space.lg, paddingBottom: 0 },
+  words: { gap: 0, paddingTop: space.lg, paddingLeft: space.lg, paddingRight: space.sm },
   moon: { alignSelf: 'flex-start', marginTop: -space.xs },
 });

@@ -15,7 +15,7 @@ const ORNAMENTS = {
   flame: { source: flame, width: 80, height: 100 },
   garland: { source: garland, width: 220, height: 56 },
   glow: { source: glow, width: 80, height: 100 },
-  moon: { source: moon, width: 40, height: 44 },
+  moon: { source: moon, width: 64, height: 48 },
   rooftops: { source: rooftops, width: 460, height: 64 },
   sprig: { source: sprig, width: 200, height: 28 },
   stars: { source: stars, width: 460, height: 260 },

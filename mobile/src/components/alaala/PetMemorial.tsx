@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DeletePetDialog } from '@/components/pets/DeletePetDialog';
 import { Dialog } from '@/components/ui/Dialog';
 import { Fact } from '@/components/ui/Fact';
 import type { MenuChoice } from '@/components/ui/MenuSheet';
@@ -39,7 +41,14 @@ export function PetMemorial({ pet, farewell }: PetMemorialProps): ReactElement {
   }
 
   const menu: MenuChoice[] = [
+    { icon: 'pencil', title: t('pets.editTitle'), onPress: () => router.push(`/pets/${id}/edit`) },
     { icon: 'arrow-undo', title: t('alaala.undo.choice'), onPress: () => setOpen('undo') },
+    {
+      icon: 'trash-outline',
+      tone: 'missing',
+      title: t('pets.delete'),
+      onPress: () => setOpen('delete'),
+    },
   ];
 
   return (
@@ -77,6 +86,7 @@ export function PetMemorial({ pet, farewell }: PetMemorialProps): ReactElement {
           onClose={close}
         />
       )}
+      {open === 'delete' && <DeletePetDialog pet={pet} leaveTo="/alaala" onClose={close} />}
     </>
   );
 }

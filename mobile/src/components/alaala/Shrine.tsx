@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -13,29 +13,40 @@ import { DuskSky } from './DuskSky';
 import { Niche } from './Niche';
 import { Ornament } from './Ornament';
 
+const PORTRAIT_WIDTH = 176;
+const SHORT_SCREEN = 720;
+
 interface ShrineProps {
   epitaph: Epitaph;
+  /** Why the dog is remembered today. */
+  occasion?: string | null;
   lit: boolean;
   /** Stands beside the candle. */
   children: ReactNode;
 }
 
 /** The head of a memorial: a portrait in the evening sky, and a candle on the street below it. */
-export function Shrine({ epitaph, lit, children }: ShrineProps): ReactElement {
+export function Shrine({ epitaph, occasion, lit, children }: ShrineProps): ReactElement {
   const { t } = useTranslation();
   const focused = useIsFocused();
+  // On a short phone, the start of the story still shows under the candle.
+  const scale = useWindowDimensions().height < SHORT_SCREEN ? 0.8 : 1;
   const { name, photo, dates, place } = epitaph;
   return (
     <View style={styles.ground}>
       <DuskSky withRooftops>
         <Ornament name="stars" style={styles.stars} />
         <Column align="center" style={styles.portrait}>
-          <Niche photo={photo} width={176} label={t('dog.photoOf', { name })} />
-          <Ornament name="garland" style={styles.garland} />
+          <Niche
+            photo={photo}
+            width={Math.round(PORTRAIT_WIDTH * scale)}
+            label={t('dog.photoOf', { name })}
+          />
+          <Ornament name="garland" scale={scale} style={{ marginTop: -36 * scale }} />
         </Column>
         <Column gap="xs" style={styles.words}>
           <Text variant="overline" colour="accent" centred>
-            {t('alaala.inMemory')}
+            {[t('alaala.inMemory'), occasion].filter(Boolean).join(' · ')}
           </Text>
           <Text role="heading" variant="title" colour="onPhoto" centred>
             {name}
@@ -68,7 +79,6 @@ const styles = StyleSheet.create({
   },
   stars: { position: 'absolute', top: 0 },
   portrait: { paddingTop: space.xxl },
-  garland: { marginTop: -38 },
   words: { paddingHorizontal: space.xl, paddingTop: space.sm },
   dates: { lineHeight: 18 },
   street: { paddingLeft: space.lg, paddingRight: space.xl, paddingBottom: space.lg },

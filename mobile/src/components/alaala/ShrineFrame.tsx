@@ -14,7 +14,7 @@ import { brand, size, space } from '@/design/tokens';
 import { useGoBack } from '@/hooks/useGoBack';
 
 /** How far the page scrolls before the name under the portrait would meet the buttons. */
-const PORTRAIT_HEIGHT = 180;
+const PORTRAIT_HEIGHT = 150;
 
 interface ShrineFrameProps {
   name: string;
@@ -57,6 +57,7 @@ export function ShrineFrame({ name, menu, onShare, children }: ShrineFrameProps)
         />
       </Row>
       <View style={styles.page}>
+        {!scrolled && <View style={styles.aboveTheSky} />}
         {children(({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > PORTRAIT_HEIGHT))}
       </View>
       {menuOpen && <MenuSheet title={name} choices={menu} onClose={() => setMenuOpen(false)} />}
@@ -67,6 +68,13 @@ export function ShrineFrame({ name, menu, onShare, children }: ShrineFrameProps)
 const useStyles = themedStyles((colours) => ({
   night: { flex: 1, backgroundColor: brand.dusk },
   page: { flex: 1, backgroundColor: colours.page },
+  // What iOS shows when the page is pulled down.
+  aboveTheSky: {
+    position: 'absolute',
+    width: '100%',
+    height: 2 * PORTRAIT_HEIGHT,
+    backgroundColor: brand.dusk,
+  },
   bar: {
     position: 'absolute',
     zIndex: 1,

@@ -19,13 +19,13 @@ import { useNow } from '@/hooks/useTimeWords';
 
 const PROMPTS = ['met', 'habit', 'loved', 'missed'] as const;
 
-export function StoryFields({
-  form,
-  withPrompts,
-}: {
+interface StoryFieldsProps {
   form: StoryForm;
+  hint?: string;
   withPrompts?: boolean;
-}): ReactElement {
+}
+
+export function StoryFields({ form, hint, withPrompts }: StoryFieldsProps): ReactElement {
   const { t } = useTranslation();
   const today = manilaDate(useNow());
   return (
@@ -36,6 +36,7 @@ export function StoryFields({
           name="story"
           label={t('alaala.story.title')}
           placeholder={t('farewell.example')}
+          hint={hint}
           limit={TEXT_LIMITS.story}
           multiline
           style={{ height: 168, lineHeight: textStyles.prose.lineHeight }}

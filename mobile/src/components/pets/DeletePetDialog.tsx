@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,16 +10,21 @@ import { deletePet } from '@/stores/private/pets';
 
 interface DeletePetDialogProps {
   pet: PrivatePet;
+  leaveTo?: Href;
   onClose: () => void;
 }
 
-export function DeletePetDialog({ pet, onClose }: DeletePetDialogProps): ReactElement {
+export function DeletePetDialog({
+  pet,
+  leaveTo = '/pets',
+  onClose,
+}: DeletePetDialogProps): ReactElement {
   const { t } = useTranslation();
   const { settle, question } = useReportFate(pet);
 
   function deleteAndLeave(): void {
     onClose();
-    router.dismissTo('/pets');
+    router.dismissTo(leaveTo);
     deletePet(pet.id);
     showToast({ message: t('pets.deleted', { name: pet.name }) });
   }

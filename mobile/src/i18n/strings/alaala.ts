@@ -1,11 +1,8 @@
 import type { Strings } from '@/i18n/pairs';
 
 export const alaala = {
-  greeting: ['Always our neighbours', 'Kapitbahay magpakailanman'],
-  greetingBody: [
-    'The dogs we loved, and the stories they left us.',
-    'Ang mga asong minahal natin, at ang mga kuwentong iniwan nila.',
-  ],
+  greeting: ['Always our neighbours', 'Kapitbahay pa rin'],
+  greetingBody: ['The dogs we loved, and their stories.', 'Kuwento ng mga asong minahal natin.'],
   search: ['Search by name', 'Hanapin sa pangalan'],
   today: ['Remembered today', 'Inaalala ngayong araw'],
   yourPets: ['Your pets', 'Mga alaga mo'],
@@ -32,13 +29,15 @@ export const alaala = {
     seeAll: ['Look in every barangay', 'Tumingin sa lahat ng barangay'],
   },
   nameless: ['A beloved aspin', 'Mahal na aspin'],
-  inMemory: ['In loving memory', 'Sa mapagmahal na alaala'],
+  inMemory: ['In loving memory', 'Hindi ka malilimutan'],
   born: ['Born {{date}}', 'Isinilang {{date}}'],
   passed: ['Passed away {{date}}', 'Pumanaw {{date}}'],
   rememberedSince: ['Remembered since {{date}}', 'Inaalala mula {{date}}'],
   candle: {
     light: ['Light a candle', 'Magsindi ng kandila'],
-    none: ['No candle lit yet', 'Wala pang nagsisindi'],
+    none: ['Yours can be the first', 'Ikaw ang unang magsindi'],
+    brief_one: ['{{count}} candle', '{{count}} kandila'],
+    brief_other: ['{{count}} candles', '{{count}} kandila'],
     count_one: ['{{count}} candle lit', '{{count}} kandila ang nasindihan'],
     count_other: ['{{count}} candles lit', '{{count}} kandila ang nasindihan'],
     forPet: ['A light always on for {{name}}', 'Laging may ilaw para kay {{name}}'],
@@ -110,10 +109,10 @@ export const alaala = {
   aliveHint: ['A moderator will check', 'Titingnan ito ng moderator'],
   undo: {
     choice: ['Marked by mistake', 'Namarkahan nang mali'],
-    title: ['Take down this memorial?', 'Bawiin ang alaalang ito?'],
+    title: ['Take down this memorial?', 'Bawiin ang memorial na ito?'],
     dog: [
-      'The profile comes back with all its records. Nothing written here is lost.',
-      'Babalik ang profile niya kasama ang lahat ng record. Walang mawawala sa mga isinulat dito.',
+      'The profile comes back with all its records. Candles and remembrances are kept.',
+      'Babalik ang profile niya kasama ang lahat ng record. Itatabi ang mga kandila at mensahe.',
     ],
     pet: [
       '{{name}} goes back to My Aspins. What you wrote is kept as a draft.',

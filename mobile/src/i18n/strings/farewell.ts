@@ -19,8 +19,12 @@ export const farewell = {
     loved: ['Happiest when', 'Pinakamasaya siya kapag'],
     missed: ['I’ll miss', 'Mami-miss ko'],
   },
+  joins: [
+    'The first story leads the memorial. Yours joins it as a remembrance, for everyone to read.',
+    'Ang unang kuwento ang itatampok sa memorial. Isasama ang sa iyo bilang mensaheng mababasa ng lahat.',
+  ],
   passedOn: ['Day of passing', 'Araw ng pagpanaw'],
-  create: ['Create the memorial', 'Gawin ang alaala'],
+  create: ['Create the memorial', 'Gawin ang memorial'],
   confirm: ['Confirm and send', 'Kumpirmahin at ipadala'],
   offline: [
     'No connection just now. Your words are safe on this device, so send them once you’re back online.',
@@ -37,19 +41,19 @@ export const farewell = {
   ],
   rule: [
     'It takes the tagger, or {{needed}} neighbours, to open a memorial.',
-    'Kailangan ang nag-tag, o {{needed}} kapitbahay, para mabuksan ang alaala.',
+    'Kailangan ang nag-tag, o {{needed}} kapitbahay, para mabuksan ang memorial.',
   ],
   youConfirmed: ['Your report is counted.', 'Nabilang na ang ulat mo.'],
   addMine: ['I can confirm this', 'Makukumpirma ko ito'],
   thanks: ['Thank you for telling us', 'Salamat sa pagbabalita'],
   thanksBody: [
     'Your story is safe with us, and will be on the memorial when it opens.',
-    'Iingatan namin ang kuwento mo, at makikita ito kapag nabuksan na ang alaala.',
+    'Nakatabi ang kuwento mo, at mababasa ito kapag nabuksan na ang memorial.',
   ],
   toProfile: ['Back to the profile', 'Bumalik sa profile'],
   meanwhile: [
-    'The memorial opened while you were writing. Your story will join it as a remembrance.',
-    'Nabuksan na ang alaala habang nagsusulat ka. Isasama roon ang kuwento mo bilang mensahe.',
+    'The memorial opened while you were writing. You can still send your story.',
+    'Nabuksan na ang memorial habang nagsusulat ka. Puwede mo pa ring ipadala ang kuwento mo.',
   ],
   ownerOnly: ['This is for the owner to say', 'Ang may-ari lang ang makapagsasabi'],
   ownerOnlyBody: [
