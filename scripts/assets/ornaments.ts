@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { CANDLE, CREAM, DUSK, DUST, TOASTED, WHITE } from './palette';
+import { MOONLIT, sleeping } from './mascot';
+import { CANDLE, CREAM, DUSK, DUST, MAUVE, PLUM, TOASTED, WHITE } from './palette';
 import { box, cycle, line, oval, place, repeat, shape, sheet } from './pen';
 import { sparkle } from './scenery';
 
@@ -43,6 +44,8 @@ const house = (x: number, width: number, eaves: number): string =>
   shape(`M${x} 64V${eaves}h-4l${width / 2 + 4} -10l${width / 2 + 4} 10h-4V64Z`, DUSK) +
   box([x + width / 2 - 2.5, eaves + 3, 5, 5, 1], CANDLE);
 
+const CRESCENT = shape('M20 2C-4 6 -4 40 22 42Q32 42 38 34C18 38 8 16 20 2Z', CANDLE);
+
 const CHAPEL =
   shape('M-16 64V42L-6 36V24L0 16L6 24V36L16 42V64Z', DUSK) +
   line('M0 16V8M-3 11H3', DUSK, 1.4) +
@@ -62,7 +65,7 @@ const ORNAMENTS = {
     460,
     260,
     line(
-      'M18 84h.1M64 150h.1M88 74h.1M136 22h.1M176 8h.1M246 14h.1M282 30h.1M352 118h.1M346 168h.1M420 68h.1M440 148h.1M30 214h.1M108 232h.1M396 236h.1',
+      'M18 84h.1M64 150h.1M88 74h.1M136 22h.1M176 8h.1M246 14h.1M282 30h.1M352 118h.1M346 168h.1M420 68h.1M440 148h.1M30 214h.1M112 160h.1M402 214h.1',
       CREAM,
       2,
       0.6,
@@ -80,13 +83,22 @@ const ORNAMENTS = {
     sparkle(368, 84, 3.5, CREAM),
     sparkle(436, 96, 4, CREAM),
   ),
+  asleep: sheet(
+    200,
+    240,
+    box([0, 0, 200, 240], PLUM),
+    box([0, 178, 200, 62], MAUVE),
+    place({ x: 60, y: 38 }, CRESCENT),
+    sparkle(132, 58, 7, CREAM),
+    sparkle(162, 98, 5, CANDLE),
+    line('M112 96h.1M110 24h.1M34 84h.1M178 132h.1', CREAM, 2.4, 0.7),
+    oval([100, 197, 86, 14], DUSK, 0.3),
+    place({ x: 106, y: 194 }, sleeping(MOONLIT)),
+  ),
   moon: sheet(
     64,
     48,
-    place(
-      { x: 24, y: 2, scale: 0.8 },
-      shape('M20 2C-4 6 -4 40 22 42Q32 42 38 34C18 38 8 16 20 2Z', CANDLE),
-    ),
+    place({ x: 24, y: 2, scale: 0.8 }, CRESCENT),
     sparkle(53, 13, 4, CREAM),
     sparkle(9, 12, 3, CREAM),
     line('M14 38h.1M60 42h.1', CREAM, 1.8, 0.6),

@@ -1,5 +1,4 @@
 import type { GalleryPhoto } from '@kapitaso/contract/dogs';
-import { manilaDate } from '@kapitaso/contract/manila';
 import type { CandleCount, FullMemorial } from '@kapitaso/contract/memorials';
 import {
   useInfiniteQuery,
@@ -28,7 +27,7 @@ import {
 } from '@/services/memorials';
 import { saveDraft } from '@/stores/drafts';
 
-import { useNow } from './useTimeWords';
+import { useIsManilaToday } from './useTimeWords';
 
 interface MemorialState {
   memorial: FullMemorial | undefined;
@@ -38,9 +37,10 @@ interface MemorialState {
 export function useMemorial(dogId: string): MemorialState {
   const query = useQuery(memorialQuery(dogId));
   const { data, dataUpdatedAt } = query;
-  // A reply kept from yesterday says nothing about today's candle.
-  const isTodays = manilaDate(new Date(dataUpdatedAt)) === manilaDate(useNow());
-  return { query, memorial: data && { ...data, litToday: data.litToday && isTodays } };
+  const isCurrent = useIsManilaToday(dataUpdatedAt);
+  if (!data || isCurrent) return { query, memorial: data };
+  // A reply kept from yesterday says nothing about today.
+  return { query, memorial: { ...data, litToday: false, occasion: null } };
 }
 
 export function useGallery(dogId: string): {

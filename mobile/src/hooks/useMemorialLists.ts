@@ -6,6 +6,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { memorialId, nameMatches, type MemorialScope } from '@/domain/memorials';
 import { firstPages, itemsOf, paging, type Pages } from '@/domain/pages';
 import { replies } from '@/services/cache/client';
+import { refreshDog } from '@/services/cache/dogs';
 import { keys } from '@/services/cache/keys';
 import { expectMemorial } from '@/services/cache/memorials';
 import { WHOLE_COUNTRY } from '@/services/live';
@@ -62,7 +63,6 @@ export function useLiveMemorials(barangay: string | undefined, shown: Memorial[]
   const soon = useCoalesced(EVENT_BURST_MS);
   const atTop = useRef(true);
   const behind = useRef(false);
-  const refetch = (): Promise<void> => replies.invalidateQueries({ queryKey: LISTS_KEY });
 
   function refresh(): Promise<void> {
     behind.current = false;
@@ -70,12 +70,12 @@ export function useLiveMemorials(barangay: string | undefined, shown: Memorial[]
       [...LISTS_KEY, { barangay }],
       (list) => list && firstPages(list, 1),
     );
-    return refetch();
+    return replies.invalidateQueries({ queryKey: LISTS_KEY });
   }
 
   useLiveEvents(barangay ? { barangay } : { bbox: WHOLE_COUNTRY }, (event) => {
     if (event.type === 'dog.updated' && event.status !== 'deceased') {
-      if (shown.some(({ dog }) => dog.id === event.dogId)) void refetch();
+      if (shown.some(({ dog }) => dog.id === event.dogId)) void refreshDog(event.dogId);
     } else if (event.type === 'dog.updated' || event.type === 'reconnected') {
       behind.current = true;
       soon(() => atTop.current && refresh());

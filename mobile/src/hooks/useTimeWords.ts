@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@kapitaso/contract/limits';
+import { manilaDate } from '@kapitaso/contract/manila';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +18,11 @@ const currentTick = (): number => Math.ceil(Date.now() / TICK_MS);
 export function useNow(): Date {
   const tick = useSyncExternalStore(subscribe, currentTick);
   return useMemo(() => new Date(tick * TICK_MS - 1), [tick]);
+}
+
+export function useIsManilaToday(instantMs: number): boolean {
+  // `useNow` runs up to one tick ahead.
+  return manilaDate(new Date(instantMs + TICK_MS)) >= manilaDate(useNow());
 }
 
 export function useTimeWords(): TimeWords {

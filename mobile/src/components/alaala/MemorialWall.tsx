@@ -14,6 +14,7 @@ import { Column } from '@/components/ui/Stack';
 import { memorialId } from '@/domain/memorials';
 import { useLiveMemorials, useMemorialList, useMemorialSearch } from '@/hooks/useMemorialLists';
 import { usePreferences } from '@/stores/preferences';
+import { useOwnPets } from '@/stores/private/pets';
 
 import { DogMemorialCard } from './DogMemorialCard';
 import { Greeting } from './Greeting';
@@ -43,6 +44,7 @@ export function MemorialWall(): ReactElement {
   const today = useMemorialList({ barangay: barangay?.code, today: true });
   const live = useLiveMemorials(barangay?.code, [...memorials, ...today.memorials]);
 
+  const hasOwnPets = useOwnPets().some(({ farewell }) => farewell);
   const emptyCase = searching ? 'search' : filter;
   const seeAll = {
     look: 'secondary',
@@ -82,7 +84,7 @@ export function MemorialWall(): ReactElement {
           }
         />
       ) : (
-        <ListHeading title={t('alaala.everywhere')} />
+        (memorials.length > 0 || hasOwnPets) && <ListHeading title={t('alaala.everywhere')} />
       )}
     </>
   );

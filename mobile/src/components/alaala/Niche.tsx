@@ -4,6 +4,9 @@ import { View, type ViewStyle } from 'react-native';
 import { Photo } from '@/components/ui/Photo';
 import { brand } from '@/design/tokens';
 
+import { Ornament } from './Ornament';
+
+const DRAWING_WIDTH = 200;
 const TALLNESS = 1.2;
 const RIM = 1.5;
 /** Any wider, and a thumbnail looks soft. */
@@ -33,12 +36,18 @@ export function Niche({ photo, width, label }: NicheProps): ReactElement {
     <View
       style={[arch(width, 6 + gap), { padding: gap, borderWidth: RIM, borderColor: brand.candle }]}
     >
-      <Photo
-        photo={photo}
-        label={label}
-        size={width > THUMB_WIDTH ? 'card' : 'thumb'}
-        style={[arch(inner, 5), { height: Math.round(inner * TALLNESS) }]}
-      />
+      <View style={[arch(inner, 5), { height: Math.floor(inner * TALLNESS), overflow: 'hidden' }]}>
+        {photo ? (
+          <Photo
+            photo={photo}
+            label={label}
+            size={width > THUMB_WIDTH ? 'card' : 'thumb'}
+            style={{ flex: 1 }}
+          />
+        ) : (
+          <Ornament name="asleep" scale={inner / DRAWING_WIDTH} />
+        )}
+      </View>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import asleep from '@assets/ornaments/asleep.svg';
 import candle from '@assets/ornaments/candle.svg';
 import flame from '@assets/ornaments/flame.svg';
 import garland from '@assets/ornaments/garland.svg';
@@ -11,6 +12,7 @@ import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 const ORNAMENTS = {
+  asleep: { source: asleep, width: 200, height: 240 },
   candle: { source: candle, width: 80, height: 100 },
   flame: { source: flame, width: 80, height: 100 },
   garland: { source: garland, width: 220, height: 56 },

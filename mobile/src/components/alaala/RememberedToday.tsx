@@ -10,6 +10,7 @@ import { corner, size, space } from '@/design/tokens';
 import { memorialId } from '@/domain/memorials';
 import { useLifeWords } from '@/hooks/useLifeWords';
 import { openMemorial, type MemorialList } from '@/hooks/useMemorialLists';
+import { useIsManilaToday } from '@/hooks/useTimeWords';
 
 import { Candle } from './Candle';
 import { DuskSky } from './DuskSky';
@@ -49,7 +50,8 @@ function Vigil({ memorial, width }: { memorial: Memorial; width: number }): Reac
 export function RememberedToday({ memorials, query }: MemorialList): ReactElement | null {
   const { t } = useTranslation();
   const column = Math.min(useWindowDimensions().width, size.column) - 2 * space.lg;
-  if (memorials.length === 0) return null;
+  const isCurrent = useIsManilaToday(query.dataUpdatedAt);
+  if (memorials.length === 0 || !isCurrent) return null;
   // The edge of the next card shows that there are more.
   const width = memorials.length > 1 ? column - space.lg : column;
   return (

@@ -42,7 +42,7 @@ export function Shrine({ epitaph, occasion, lit, children }: ShrineProps): React
             width={Math.round(PORTRAIT_WIDTH * scale)}
             label={t('dog.photoOf', { name })}
           />
-          <Ornament name="garland" scale={scale} style={{ marginTop: -36 * scale }} />
+          <Ornament name="garland" scale={scale} style={{ marginTop: -30 * scale }} />
         </Column>
         <Column gap="xs" style={styles.words}>
           <Text variant="overline" colour="accent" centred>
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   },
   stars: { position: 'absolute', top: 0 },
   portrait: { paddingTop: space.xxl },
-  words: { paddingHorizontal: space.xl, paddingTop: space.sm },
+  words: { paddingHorizontal: space.xl, paddingTop: space.xs },
   dates: { lineHeight: 18 },
   street: { paddingLeft: space.lg, paddingRight: space.xl, paddingBottom: space.lg },
   beside: { paddingTop: space.lg },

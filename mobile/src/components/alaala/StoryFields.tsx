@@ -12,7 +12,7 @@ import { Chip } from '@/components/ui/Chip';
 import { FailureNotice, Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { textStyles } from '@/design/tokens';
+import { space, textStyles } from '@/design/tokens';
 import { Unreachable } from '@/domain/failures';
 import type { StoryForm } from '@/hooks/useStoryForm';
 import { useNow } from '@/hooks/useTimeWords';
@@ -43,7 +43,7 @@ export function StoryFields({ form, hint, withPrompts }: StoryFieldsProps): Reac
         />
         {withPrompts && (
           <>
-            <Text variant="caption" colour="muted">
+            <Text variant="badge" colour="muted" style={{ paddingTop: space.sm }}>
               {t('farewell.promptsLabel')}
             </Text>
             <Row wrap style={{ columnGap: 6, rowGap: 0 }}>

@@ -5,9 +5,12 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/design/tokens';
+import { size, space } from '@/design/tokens';
 
 import { Passage } from './Passage';
+
+/** A story of a line or two is centred, like words on a stone. */
+const EPITAPH_LENGTH = 120;
 
 type ToldStoryProps = { story: string } & (
   { onEdit: () => void } | { by: string | null; onOptions: () => void }
@@ -18,7 +21,12 @@ export function ToldStory({ story, ...teller }: ToldStoryProps): ReactElement {
   return (
     <Passage title={t('alaala.story.title')}>
       <Column gap="xs" style={{ paddingHorizontal: space.xl }}>
-        <Text variant="prose" selectable style={{ lineHeight: 27 }}>
+        <Text
+          variant="prose"
+          selectable
+          centred={story.length < EPITAPH_LENGTH}
+          style={{ lineHeight: 27 }}
+        >
           {story}
         </Text>
         {'onEdit' in teller ? (
@@ -30,8 +38,8 @@ export function ToldStory({ story, ...teller }: ToldStoryProps): ReactElement {
             onPress={teller.onEdit}
           />
         ) : (
-          <Row>
-            <Text colour="muted" fill>
+          <Row style={{ gap: 0 }}>
+            <Text colour="muted" centred fill style={{ paddingLeft: size.touch }}>
               {t('alaala.story.by', { author: teller.by ?? t('common.communityMember') })}
             </Text>
             <IconButton
