@@ -12,6 +12,7 @@ import { useIsSignedIn } from '@/stores/session';
 export default function InboxRoute(): ReactElement {
   const { t } = useTranslation();
   const { alerts, query } = useInbox();
+  const isEmpty = query.data ? alerts.length === 0 : !query.isEnabled;
   const empty = useIsSignedIn() ? (
     <EmptyState picture="inbox" title={t('alerts.empty')} body={t('alerts.emptyBody')} />
   ) : (
@@ -23,14 +24,18 @@ export default function InboxRoute(): ReactElement {
     />
   );
   return (
-    <Screen bare title={t('alerts.title')}>
-      <PagedList
-        query={query}
-        data={alerts}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <AlertCard alert={item} />}
-        empty={empty}
-      />
+    <Screen bare={!isEmpty} title={t('alerts.title')}>
+      {isEmpty ? (
+        empty
+      ) : (
+        <PagedList
+          query={query}
+          data={alerts}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <AlertCard alert={item} />}
+          empty={empty}
+        />
+      )}
     </Screen>
   );
 }

@@ -61,15 +61,16 @@ test('a code signs in after a typo, a reload and a resend, and the waiting tag g
   await expect.poll(() => nena.list('/dogs')).toHaveLength(ANONYMOUS_TAGS_PER_DAY + 1);
 });
 
-test('a link opened in another tab signs this one in, though its old token met a 401', async ({
+test('a link opened in another tab finishes the follow, though the old token met a 401', async ({
   openPhone,
   server,
 }) => {
   const nena = await new Person(server).signIn(server, NENA);
   const passerBy = await Person.anonymous(server);
   const dog = await passerBy.tag();
-  const page = await openPhone({ as: passerBy, at: '/account' });
-  await button(page, 'Sign in').click();
+  const page = await openPhone({ as: passerBy, at: `/dogs/${dog.id}` });
+  await button(page, 'Follow').click();
+  await expect(text(page, 'Sign in to follow')).toBeVisible();
   const { link } = await askForMail(page, server, NENA);
 
   const dogTab = await page.context().newPage();
@@ -92,7 +93,8 @@ test('a link opened in another tab signs this one in, though its old token met a
   await button(mailTab, 'Yes, sign me in').click();
   await expect(button(mailTab, 'Tag a dog')).toBeVisible();
 
-  await expect(button(page, 'Sign out')).toBeVisible();
+  await expect(button(page, 'Log care')).toBeVisible();
+  await expect.poll(() => nena.profile(dog)).toMatchObject({ mine: true, following: true });
   await expect.poll(() => nena.activity(dog, '?type=feeding')).toMatchObject([{ mine: true }]);
   await expect(button(dogTab, 'Log care')).toBeVisible();
 });

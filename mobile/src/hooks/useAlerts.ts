@@ -28,7 +28,7 @@ async function showIfAllowed(banner: Banner): Promise<boolean> {
 }
 
 /** A system notification where that is allowed, and a toast unless a phone has shown one. */
-export async function announce(banner: Banner): Promise<void> {
+async function announce(banner: Banner): Promise<void> {
   const shown = await showIfAllowed(banner).catch(console.warn);
   if (shown && Platform.OS !== 'web') return;
   showToast({

@@ -43,15 +43,20 @@ export function useUnreadCount(): number {
 export function useInbox(): { alerts: Alert[]; query: InboxQuery } {
   const query = useInboxQuery(0);
   const alerts = itemsOf(query.data, ({ id }) => id);
+  const newestId = alerts[0]?.id;
+  const unread = query.data?.pages[0]?.unread ?? 0;
 
-  const [marked, setMarked] = useState<string[]>([]);
-  const unread = alerts.filter(({ read }) => !read).map(({ id }) => id);
-  if (unread.some((id) => !marked.includes(id))) setMarked([...marked, ...unread]);
+  // The unread ones are the newest, so a count also marks those on pages yet to be fetched.
+  const [arrival, setArrival] = useState<{ newestId?: string; unread: number } | null>(null);
+  if (!arrival && unread > 0) setArrival({ newestId, unread });
+  const marked = arrival
+    ? alerts.findIndex(({ id }) => id === arrival.newestId) + arrival.unread
+    : 0;
 
   const { mutate: markRead } = useMutation({ mutationFn: markInboxRead, onSuccess: refreshInbox });
   const focused = useIsFocused();
   const online = useIsOnline();
-  const seen = focused && online && !query.isFetching && unread[0];
+  const seen = focused && online && !query.isFetching && unread > 0 && newestId;
   useEffect(() => void (seen && markRead()), [seen, markRead]);
 
   // The bell would otherwise refetch every page that was ever scrolled to.
@@ -61,5 +66,8 @@ export function useInbox(): { alerts: Alert[]; query: InboxQuery } {
     [],
   );
 
-  return { query, alerts: alerts.map((alert) => ({ ...alert, read: !marked.includes(alert.id) })) };
+  return {
+    query,
+    alerts: alerts.map((alert, index) => (index < marked ? { ...alert, read: false } : alert)),
+  };
 }

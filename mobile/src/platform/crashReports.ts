@@ -5,14 +5,19 @@ type Crashlytics = typeof import('@react-native-firebase/crashlytics');
 
 interface CrashReporter {
   /** From here on, an uncaught error is reported with its JavaScript stack. */
-  start: () => Promise<unknown>;
+  start: () => void;
   /** For an error that took the screen down without ending the app. */
-  record: (error: Error) => Promise<unknown>;
+  record: (error: Error) => void;
 }
 
-// Importing the library throws where its native half is not linked.
-const withCrashlytics = (task: (library: Crashlytics) => unknown): Promise<unknown> =>
-  import('@react-native-firebase/crashlytics').then(task).catch(console.warn);
+function withCrashlytics(task: (library: Crashlytics) => void): void {
+  try {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws where not linked
+    task(require('@react-native-firebase/crashlytics') as Crashlytics);
+  } catch (error) {
+    console.warn(error);
+  }
+}
 
 // Reports carry no user id, attribute or log. The library would add unhandled rejections, but it
 // watches for them in a Promise polyfill that Hermes does not use.

@@ -54,7 +54,7 @@ export function AlertChoicesSection({ choices }: { choices: AlertChoices }): Rea
   const signedIn = useIsSignedIn();
   return (
     <Section minor title={t('alerts.title')}>
-      <NotificationsOffNotice />
+      <NotificationsOffNotice consequence={t('alerts.access.insideOnly')} />
       <RowGroup>
         {CHOICES.filter(({ name }) => signedIn || name === 'pollResults').map((choice) => (
           <ChoiceRow key={choice.name} {...choice} saved={choices[choice.name]} />

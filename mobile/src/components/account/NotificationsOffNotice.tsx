@@ -10,7 +10,11 @@ import {
   useNotificationAccess,
 } from '@/platform/notifications/permission';
 
-export function NotificationsOffNotice(): ReactElement | null {
+export function NotificationsOffNotice({
+  consequence,
+}: {
+  consequence: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   const access = useNotificationAccess();
   if (access === null || access === 'granted') return null;
@@ -20,13 +24,12 @@ export function NotificationsOffNotice(): ReactElement | null {
       tone="accent"
       icon="notifications-off"
       title={t('alerts.access.title')}
-      text={t(`alerts.access.${remedy ? access : 'blockedInBrowser'}`)}
+      text={remedy ? consequence : `${consequence} ${t('alerts.access.allowInBrowser')}`}
     >
       {remedy && (
         <Button
           small
-          look="accent"
-          label={t(access === 'askable' ? 'alerts.access.turnOn' : 'alerts.access.openSettings')}
+          label={t(access === 'askable' ? 'alerts.access.allow' : 'alerts.access.openSettings')}
           onPress={() => remedy().catch(console.warn)}
           style={{ alignSelf: 'flex-start', marginTop: space.xs, paddingHorizontal: space.lg }}
         />

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { NotificationsOffNotice } from '@/components/account/NotificationsOffNotice';
 import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Fact';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
@@ -12,38 +13,13 @@ import {
   openExactAlarmSettings,
 } from '@/platform/notifications/exactAlarms';
 import {
-  askForNotifications,
   checkNotificationAccess,
-  openNotificationSettings,
   useNotificationAccess,
 } from '@/platform/notifications/permission';
 import { useRemindersStore } from '@/stores/private/reminders';
 
 const inBrowser = Platform.OS === 'web';
 const remedy = { alignSelf: 'flex-start', marginTop: space.xs } as const;
-
-function Silenced({ askable }: { askable: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const mend = askable ? askForNotifications : openNotificationSettings;
-  const warning = t(inBrowser ? 'reminders.silentInBrowser' : 'reminders.silentBody');
-  return (
-    <Notice
-      tone="accent"
-      icon="notifications-off"
-      title={t('reminders.silentTitle')}
-      text={mend ? warning : `${warning} ${t('reminders.allowInBrowser')}`}
-    >
-      {mend && (
-        <Button
-          small
-          label={t(askable ? 'reminders.allow' : 'reminders.openSettings')}
-          onPress={mend}
-          style={remedy}
-        />
-      )}
-    </Notice>
-  );
-}
 
 function MaybeLate({ inEditor }: { inEditor?: boolean }): ReactElement | null {
   const { t } = useTranslation();
@@ -83,7 +59,11 @@ export function AlertNotices({ inEditor }: { inEditor?: boolean }): ReactElement
   return (
     <>
       {inBrowser && inEditor && <Fact icon="globe-outline" text={t('reminders.browser')} />}
-      {silenced && <Silenced askable={access === 'askable'} />}
+      {silenced && (
+        <NotificationsOffNotice
+          consequence={t(inBrowser ? 'reminders.silentInBrowser' : 'reminders.silentBody')}
+        />
+      )}
       {access === 'granted' && needsExactAlarmConsent() && <MaybeLate inEditor={inEditor} />}
     </>
   );

@@ -14,7 +14,7 @@ import type { SignInReason } from '@/hooks/useSignInGate';
 import { SignInFrame } from './SignInFrame';
 import { SignInIntro } from './SignInIntro';
 
-const PICTURES = { general: 'welcome', follow: 'inbox', reportMissing: 'homecoming' } as const;
+const PICTURES = { general: 'welcome', follow: 'pets', reportMissing: 'homecoming' } as const;
 
 interface AddressStepProps {
   reason: SignInReason | 'general';

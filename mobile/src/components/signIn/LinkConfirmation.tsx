@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { UnsentNotice } from '@/components/account/UnsentNotice';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice, Notice } from '@/components/ui/Notice';
+import { Column } from '@/components/ui/Stack';
 import { useHasSession } from '@/stores/session';
 
 import { SignInFrame } from './SignInFrame';
@@ -41,24 +42,26 @@ export function LinkConfirmation({
         </>
       }
     >
-      <SignInIntro
-        picture="mail"
-        title={t('signIn.link.title')}
-        body={t('signIn.link.body')}
-        email={email}
-      />
-      {currentEmail ? (
-        <>
-          <Notice
-            tone="accent"
-            icon="swap-horizontal"
-            text={t('signIn.link.replaces', { email: currentEmail })}
-          />
-          <UnsentNotice />
-        </>
-      ) : (
-        <Notice text={t(hasSession ? 'signIn.link.joins' : 'signIn.link.elsewhere')} />
-      )}
+      <Column gap="lg" style={{ marginVertical: 'auto' }}>
+        <SignInIntro
+          picture="mail"
+          title={t('signIn.link.title')}
+          body={t('signIn.link.body')}
+          email={email}
+        />
+        {currentEmail ? (
+          <>
+            <Notice
+              tone="accent"
+              icon="swap-horizontal"
+              text={t('signIn.link.replaces', { email: currentEmail })}
+            />
+            <UnsentNotice />
+          </>
+        ) : (
+          <Notice text={t(hasSession ? 'signIn.link.joins' : 'signIn.link.elsewhere')} />
+        )}
+      </Column>
     </SignInFrame>
   );
 }

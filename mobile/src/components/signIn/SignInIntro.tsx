@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Illustration, type PictureName } from '@/components/ui/Illustration';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/design/tokens';
 
 interface SignInIntroProps {
   picture: PictureName;
@@ -19,7 +20,7 @@ export function SignInIntro({ picture, title, body, email }: SignInIntroProps): 
   return (
     <Column gap="xs">
       <Illustration name={picture} width={height < SHORT_SCREEN ? 150 : 230} />
-      <Text role="heading" variant="heading" centred>
+      <Text role="heading" variant="heading" centred style={{ marginTop: space.xs }}>
         {title}
       </Text>
       <Text colour="muted" centred>

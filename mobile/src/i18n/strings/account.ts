@@ -31,11 +31,11 @@ export const account = {
     },
     pollResults: {
       title: ['Naming polls', 'Botohan ng pangalan'],
-      subtitle: ['When a dog you tagged or voted on is named', 'Kapag may nanalo nang pangalan'],
+      subtitle: ['When the winning name is in', 'Kapag may nanalo nang pangalan'],
     },
     lookAlikes: {
       title: ['Look-alikes', 'Mga kamukha'],
-      subtitle: ['New strays like your missing pet', 'Bagong tag na kamukha ng nawawala mo'],
+      subtitle: ['New strays like your missing pet', 'Aspin na kahawig ng nawawala mo'],
     },
     sightingEmails: {
       title: ['Sightings by e-mail', 'Balita sa e-mail'],
@@ -84,7 +84,7 @@ export const account = {
       'Titigil ang mga alert mo sa device na ito. Maiiwan dito ang mga alaga mo at mga paalala nila.',
     ],
     anyway: ['Sign out anyway', 'Mag-sign out pa rin'],
-    seeWaiting: ['See what’s waiting', 'Tingnan ang mga naghihintay'],
+    seeWaiting: ['See what’s waiting', 'Tingnan muna'],
     done: ['You’re signed out', 'Naka-sign out ka na'],
   },
   deletion: {

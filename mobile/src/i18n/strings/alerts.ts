@@ -20,20 +20,16 @@ export const alerts = {
     reminders: ['Care reminders', 'Mga paalala sa pag-aalaga'],
   },
   access: {
-    title: ['Notifications are off', 'Naka-off ang mga notification'],
-    askable: [
-      'Turn them on, so that you don’t miss a sighting.',
-      'I-on para wala kang makaligtaang balita.',
+    title: ['Notifications are off', 'Naka-off ang notifications'],
+    insideOnly: [
+      'Alerts show only inside Kapitaso.',
+      'Sa loob lang ng Kapitaso lalabas ang mga alert.',
     ],
-    blocked: [
-      'This phone blocks them, so alerts show only inside Kapitaso.',
-      'Naka-block sa phone na ito, kaya sa loob lang ng Kapitaso lalabas ang mga alert.',
+    allowInBrowser: [
+      'Allow notifications in the browser’s site settings.',
+      'Payagan ang notifications sa site settings ng browser.',
     ],
-    blockedInBrowser: [
-      'Alerts show only inside Kapitaso. To change that, allow notifications in your browser’s site settings.',
-      'Sa loob lang ng Kapitaso lalabas ang mga alert. Para mabago, payagan ang notification sa site settings ng browser.',
-    ],
-    turnOn: ['Turn on', 'I-on'],
+    allow: ['Allow notifications', 'Payagan ang notifications'],
     openSettings: ['Open Settings', 'Buksan ang Settings'],
   },
 } as const satisfies Strings;

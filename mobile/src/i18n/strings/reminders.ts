@@ -73,12 +73,10 @@ export const reminders = {
     'This phone couldn’t set some reminders. Reopen the app to try again.',
     'May mga paalalang hindi na-set sa phone. Buksan ulit ang app para subukan muli.',
   ],
-  silentTitle: ['Notifications are off', 'Naka-off ang notifications'],
   silentBody: [
     'Reminders are saved, but they won’t alert you.',
     'Naka-save ang mga paalala, pero hindi tutunog ang mga ito.',
   ],
-  allow: ['Allow notifications', 'Payagan ang notifications'],
   openSettings: ['Open Settings', 'Buksan ang Settings'],
   browser: [
     'In a browser, reminders alert only while Kapitaso is open.',
@@ -87,10 +85,6 @@ export const reminders = {
   silentInBrowser: [
     'Reminders are saved, but they won’t alert you outside this tab.',
     'Naka-save ang mga paalala, pero sa tab na ito lang lalabas.',
-  ],
-  allowInBrowser: [
-    'Allow notifications in the browser’s site settings.',
-    'Payagan ang notifications sa site settings ng browser.',
   ],
   exactTitle: ['Get reminders on time', 'Para sakto sa oras ang paalala'],
   exactAgain: [
