@@ -17,12 +17,10 @@ async function mailedLink(server: TestServer, email: string) {
   return server.mailbox.signInFor(email);
 }
 
-async function userOf(page: Page, server: TestServer) {
-  const stored = await page.evaluate(() => localStorage.getItem('kapitaso.store.session'));
-  return new Person(server, JSON.parse(stored).state.session);
-}
+const sessionOf = (page: Page) =>
+  page.evaluate(() => JSON.parse(localStorage.getItem('kapitaso.store.session')).state.session);
 
-test('a code signs in after a typo, a reload and a resend, and the waiting tag goes out', async ({
+test('a code signs in after a typo, a reload and a lost reply, and the waiting tag goes out', async ({
   openPhone,
   server,
 }) => {
@@ -50,13 +48,19 @@ test('a code signs in after a typo, a reload and a resend, and the waiting tag g
   await codeBox(page).fill(code === '000000' ? '111111' : '000000');
   await expect(text(page, /^That code is wrong/)).toBeVisible();
 
+  await page.route('**/auth/verify', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await codeBox(page).fill(code);
+  await expect.poll(() => sessionOf(page)).toBeNull();
+
   await page.clock.fastForward('00:30');
   await button(page, 'Send again').click();
   await expect.poll(() => server.mailbox.sent.length).toBe(3);
   await codeBox(page).fill(server.mailbox.signInFor(NENA).code.replace(/^.../, '$& '));
   await expect(button(page, 'Tag a dog')).toBeVisible();
 
-  const nena = await userOf(page, server);
+  const nena = new Person(server, await sessionOf(page));
   expect(await nena.profile(first)).toMatchObject({ mine: true });
   await expect.poll(() => nena.list('/dogs')).toHaveLength(ANONYMOUS_TAGS_PER_DAY + 1);
 });

@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { router, Stack, useNavigationContainerRef } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { useIdleChores } from '@/hooks/useIdleChores';
@@ -6,7 +6,9 @@ import { useReminderAlarms } from '@/hooks/useReminderAlarms';
 import { useServerSync } from '@/hooks/useServerSync';
 import { useSessionStore } from '@/stores/session';
 
-function returnToStart(): void {
+function returnToStart(screen?: { name: string }): void {
+  // A sign-in whose reply was lost ends the old token too, and signing in again is the cure.
+  if (screen?.name === 'sign-in' || screen?.name === 'verify') return;
   // The tabs lead to Start by themselves once they are in front.
   router.dismissTo('/');
 }
@@ -16,12 +18,16 @@ export function AppStack(): ReactElement {
   useServerSync();
   useReminderAlarms();
   useIdleChores();
+  const navigation = useNavigationContainerRef();
   useEffect(
     () =>
       useSessionStore.subscribe(
-        (now, before) => before.stage === 'started' && now.stage !== 'started' && returnToStart(),
+        (now, before) =>
+          before.stage === 'started' &&
+          now.stage !== 'started' &&
+          returnToStart(navigation.getCurrentRoute()),
       ),
-    [],
+    [navigation],
   );
 
   return (

@@ -44,8 +44,8 @@ export const signIn = {
     'I-type ang code o buksan ang link sa loob ng {{minutes}} minuto. Wala? Tingnan sa Spam.',
   ],
   wrongCode: [
-    'That code is wrong or has expired. After {{tries}} wrong tries you need a new one.',
-    'Mali o expired na ang code. Pagkatapos ng {{tries}} mali, kailangan na ng bago.',
+    'That code is wrong, used or expired. After {{tries}} wrong tries you need a new one.',
+    'Mali, nagamit na o expired ang code. Pagkatapos ng {{tries}} mali, kailangan na ng bago.',
   ],
   resend: ['Send again', 'Ipadala ulit'],
   resendIn: ['Send again in {{seconds}} s', 'Ipadala ulit sa {{seconds}} s'],
