@@ -78,9 +78,11 @@ export function fact(
   value: string,
   detail?: string,
 ): Markup {
+  // So that a place breaks between its barangay and its city.
+  const phrases = value.split(/(?<=,) /).map((phrase) => html`<span>${phrase}</span> `);
   return html`<div class="fact ${tone}">
     ${icon(name)}
-    <p><span class="overline">${label}</span> <b>${value}</b> ${detail}</p>
+    <p><span class="overline">${label}</span> <b>${phrases}</b> ${detail}</p>
   </div>`;
 }
 

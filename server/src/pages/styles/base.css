@@ -38,6 +38,7 @@ h2,
 }
 h1 {
   font-size: 1.75rem;
+  text-wrap: balance;
 }
 h2 {
   font-size: 1.125rem;

@@ -52,6 +52,9 @@ h1.long {
   display: block;
   font-size: 1rem;
 }
+.fact b span {
+  display: inline-block;
+}
 .fact .icon,
 .fact .overline {
   color: var(--tone);

@@ -90,6 +90,18 @@ h1.long {
 .details {
   padding-bottom: 16px;
 }
+/* The button floats, since a bar would cut across the shrine. */
+.dock {
+  padding-bottom: 12px;
+  background: none;
+  box-shadow: none;
+}
+.dock .button {
+  box-shadow: 0 4px 16px #2a183059;
+}
+.dock small {
+  display: none;
+}
 h2 {
   color: var(--primary);
   text-align: center;
