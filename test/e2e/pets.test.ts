@@ -85,7 +85,7 @@ test('a pet is added, edited, reminded of and deleted, all with no request', asy
   );
 
   // What any open app fetches: its own files, and the state of the server and the account.
-  const ambient = /^GET (blob:|data:|\/(app|health|info|account|notifications)\b)/;
+  const ambient = /^GET (blob:|data:|\/(app|health|config|account|notifications)\b)/;
   expect(sent.filter((request) => !ambient.test(request))).toEqual([]);
   expect([...sent, ...frames].join()).not.toMatch(
     new RegExp(`Brownie|Mingga|${address.split('/').at(-1)}`),
@@ -159,6 +159,7 @@ test('reminders come due after a long sleep, and are ticked, edited and deleted'
   await button(page, 'Create the memorial').click();
   await expect(page).toHaveURL(/memorial$/);
   await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'My Aspins' }).click();
   await expect(button(page, 'Remembered in Alaala Bantay')).toBeVisible();
   await expect(cards(page)).toHaveCount(0);
 });
