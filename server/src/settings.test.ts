@@ -32,6 +32,7 @@ describe('settings', () => {
     ['SMTP_URL', 'https://mail.example'],
     ['MAIL_FROM', 'Kapitaso'],
     ['MAP_TILE_URL', 'https://tiles.example/map.png'],
+    ['PUSH_URL', 'http://user:secret@localhost:8088'],
     ['TRUST_PROXY', 'true'],
     ['IOS_TEAM_ID', 'ph.kapitaso.app'],
     ['ANDROID_CERT_SHA256', '14:6D:E9'],

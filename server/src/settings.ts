@@ -34,7 +34,9 @@ export const settingsSchema = z.object({
     'must be a sender such as Kapitaso <hello@kapitaso.example>',
   ),
   SUPPORT_EMAIL: z.email('must be an e-mail address').optional(),
-  PUSH_URL: urlWith(/^https?$/, 'http://localhost:8088').optional(),
+  PUSH_URL: urlWith(/^https?$/, 'http://localhost:8088')
+    .refine((url) => !url.includes('@'), 'must hold no user name or password')
+    .optional(),
   IOS_BUNDLE_ID: text.default(APP_ID),
   IOS_TEAM_ID: text
     .toUpperCase()

@@ -86,6 +86,20 @@ describe('the push relay', () => {
     expect(pushServer.requests).toHaveLength(1);
   });
 
+  it("asks for no retry once one of an account's phones has the alert", async () => {
+    const { pushServer, alert } = await startRelay();
+    const phones = await passersBy(2);
+    for (const phone of phones) await register(phone, String(phone.id));
+    await phones[0].signIn(server, 'one-of-two@example.test');
+    const person = await phones[1].signIn(server, 'one-of-two@example.test');
+    const failure = { type: 'failed-push', error: 'max capacity reached' };
+
+    pushServer.logs = [failure];
+    await expect(alert(person)).resolves.toBeUndefined();
+    pushServer.logs = [failure, failure];
+    await expect(alert(person)).rejects.toThrow('max capacity');
+  });
+
   it('rejects when a retry could help, but not for a device that is gone', async () => {
     const { pushServer, alert } = await startRelay();
     const person = await passerBy();

@@ -66,6 +66,15 @@ describe('three reporters of an incorrect sighting', () => {
     expect(await statusOf(dog)).toBe('active');
   });
 
+  it('do not hide a stray when they report one entry on it', async () => {
+    const tagger = await passerBy();
+    const dog = await tagger.tag();
+    const { id: activityId } = await tagger.see(dog);
+    for (const person of await passersBy(3)) await person.report(dog, { activityId });
+
+    expect(await nobody.profile(dog)).toMatchObject({ status: 'active' });
+  });
+
   it('never hide a missing pet', async () => {
     const pet = await (await member()).reportMissing();
     await doubt(pet, await passersBy(4));

@@ -40,7 +40,8 @@ export async function insertReport(
 export function selectDoubterIds(db: Db, dogId: string): Promise<string[]> {
   return db.column(sql`
     select u.id from reports r join users u on u.id = r.created_by
-    where r.dog_id = ${dogId} and r.reason = 'incorrectSighting' and u.banned_at is null
+    where r.dog_id = ${dogId} and r.reason = 'incorrectSighting' and r.post_kind = 'profile'
+      and u.banned_at is null
     group by u.id having bool_or(r.status = 'open') and not bool_or(r.overruled)`);
 }
 

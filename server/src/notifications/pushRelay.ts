@@ -47,8 +47,11 @@ export function createPushRelay(db: Db, pushUrl: string, iosBundleId: string): P
 
       // It answers 200 even when sending fails.
       const { logs } = replySchema.parse(JSON.parse(reply));
-      const failure = logs?.find(({ error }) => error && !DEVICE_GONE.test(error));
-      if (failure) throw new Error(`The push server could not send: ${failure.error}`);
+      const errors = logs?.flatMap(({ error }) => error || []) ?? [];
+      // Once one of the user's phones has it, each retry would ring that phone again.
+      if (errors.length < devices.flatMap(({ tokens }) => tokens).length) return;
+      const failure = errors.find((error) => !DEVICE_GONE.test(error));
+      if (failure) throw new Error(`The push server could not send: ${failure}`);
     },
   };
 }
