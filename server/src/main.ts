@@ -52,10 +52,11 @@ async function main(): Promise<void> {
 
   await app.ready();
   await app.listen({ port: settings.PORT, host: settings.HOST }).catch(blame('PORT or HOST'));
+  // The listeners stay, since a signal often comes twice: to the whole group, and again from npm.
+  const toldToStop = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   console.log(`Kapitaso is serving ${settings.PUBLIC_URL} from ${app.listeningOrigin}`);
 
-  // The listeners stay, since a signal often comes twice: to the whole group, and again from npm.
-  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await toldToStop;
   await app.close();
   await database.close();
 }
