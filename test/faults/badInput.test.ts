@@ -12,7 +12,7 @@ import { freshPlace, streetAround } from '../support/places';
 import { openTown } from '../support/town';
 import { Watcher } from '../support/watcher';
 
-const { server, nobody, moderator, passerBy, ago } = await openTown({
+const { server, moderator, passerBy, ago } = await openTown({
   webDir: import.meta.dirname,
 });
 const SEED = 76;
