@@ -54,6 +54,7 @@ test('“Owner notified” waits for the server, also after “Same dog”, and 
   server,
 }) => {
   const { owner, pet } = await missingPet(server);
+  const other = await owner.reportMissing({ name: 'Kisig' });
   const page = await openPhone({ as: await Person.anonymous(server) });
   await startTag(page);
   await page.getByRole('checkbox', { name: 'Mange' }).click();
@@ -68,11 +69,13 @@ test('“Owner notified” waits for the server, also after “Same dog”, and 
   expect(await owner.activity(pet)).toMatchObject([{ type: 'sighting', conditions: [] }]);
   await button(page, 'Done').click();
 
-  await button(page, 'I saw them').click();
-  await confirmPlace(page);
+  // Of this pet the phone has only the feed's card.
+  await button(page, 'Back').click();
   await goOffline(page);
+  await button(page, 'I saw them: Kisig').click();
+  await confirmPlace(page);
   await button(page, 'Send sighting').click();
-  await owner.post(`/dogs/${pet.id}/found`);
+  await owner.post(`/dogs/${other.id}/found`);
   await page.context().setOffline(false);
   await expect(receipt(page)).toContainText(/Not sent.*this pet is already home/);
 });

@@ -15,6 +15,7 @@ import { onBannerTap, showBanner } from '@/platform/notifications/banners';
 import { checkNotificationAccess } from '@/platform/notifications/permission';
 import { pushService } from '@/platform/notifications/push';
 import { showToast } from '@/platform/toast';
+import { refreshDog } from '@/services/cache/dogs';
 import { watchLive } from '@/services/live';
 
 import { refreshInbox } from './useInbox';
@@ -60,6 +61,8 @@ export function useAlerts(): void {
         if (event.type !== 'notification.created') return;
         const { title, body, dogId } = event;
         receive({ title, body, subject: { dogId } }, 'socket');
+        // My Aspins shows where a report stands, and watches no dog itself.
+        if (dogId && (event.kind === 'sighting' || event.kind === 'hidden')) void refreshDog(dogId);
       }),
     ];
     return () => stops.forEach((stop) => stop?.());

@@ -7,6 +7,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { MaybePending } from '@/domain/outbox/pending';
@@ -14,8 +15,7 @@ import { confirmByTouch } from '@/platform/haptics';
 import { newId } from '@/platform/ids';
 import { openOutside } from '@/platform/links';
 import { showToast } from '@/platform/toast';
-import { replies } from '@/services/cache/client';
-import { forgetDog, refreshDog } from '@/services/cache/dogs';
+import { amendProfile, forgetDog, refreshDog } from '@/services/cache/dogs';
 import { keys } from '@/services/cache/keys';
 import {
   dismissSighting,
@@ -37,14 +37,16 @@ export function useLookAlikes(dogId: string): UseQueryResult<Page<NearbyDog>> {
   return useQuery({
     queryKey: [...keys.dogLists, 'lookAlikes', dogId],
     queryFn: () => fetchLookAlikes(dogId),
+    enabled: useIsFocused(),
   });
 }
 
-/** The "Safe with me" entries, newest first. */
+/** The "Safe with me" entries, newest first, asked for again whenever the profile is in view. */
 export function useFinderReports(dogId: string): Activity[] {
   const { data } = useQuery({
     queryKey: [...keys.dog(dogId), 'finderReports'],
     queryFn: () => fetchFinderReports(dogId),
+    enabled: useIsFocused(),
     staleTime: 0,
   });
   return data?.items ?? [];
@@ -54,8 +56,7 @@ export function useMarkFound(dogId: string, onDone: () => void): Action {
   return useMutation({
     mutationFn: () => markFound(dogId),
     onSuccess: (profile) => {
-      replies.setQueryData(keys.profile(dogId), profile);
-      void refreshDog(dogId);
+      amendProfile(dogId, profile);
       confirmByTouch();
       onDone();
     },

@@ -1,11 +1,19 @@
+import type { Profile } from '@kapitaso/contract/dogs';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReceiptSheet } from '@/components/missing/sighting/ReceiptSheet';
-import { DogProfile } from '@/components/profile/DogProfile';
+import { MissingProfile } from '@/components/missing/MissingProfile';
+import { SightingSheets } from '@/components/missing/sighting/SightingSheets';
+import { StrayProfile } from '@/components/profile/StrayProfile';
 import { WithDog } from '@/components/profile/WithDog';
 import { usePetOfRefusedReport } from '@/hooks/useOwnReports';
+
+function profileOf(dog: Profile): ReactElement {
+  if (dog.status === 'deceased') return <Redirect href={`/dogs/${dog.id}/memorial`} />;
+  if (dog.kind === 'missingPet') return <MissingProfile key={dog.id} dog={dog} />;
+  return <StrayProfile key={dog.id} dog={dog} />;
+}
 
 export default function ProfileRoute(): ReactElement {
   const { t } = useTranslation();
@@ -14,16 +22,8 @@ export default function ProfileRoute(): ReactElement {
   if (unreported) return <Redirect href={`/pets/${unreported.id}/missing`} />;
   return (
     <>
-      <WithDog title={t('profile.title')}>
-        {(dog) =>
-          dog.status === 'deceased' ? (
-            <Redirect href={`/dogs/${dog.id}/memorial`} />
-          ) : (
-            <DogProfile key={dog.id} dog={dog} />
-          )
-        }
-      </WithDog>
-      <ReceiptSheet dogId={dogId} />
+      <WithDog title={t('profile.title')}>{profileOf}</WithDog>
+      <SightingSheets dogId={dogId} />
     </>
   );
 }

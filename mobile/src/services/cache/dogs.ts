@@ -3,7 +3,7 @@ import type { Dog, Profile } from '@kapitaso/contract/dogs';
 
 import { isRefusal } from '@/domain/failures';
 import { placeNewDog, type FeedScope } from '@/domain/feed';
-import { mapPages, type Pages } from '@/domain/pages';
+import { itemsOf, mapPages, type Pages } from '@/domain/pages';
 import { fetchProfile } from '@/services/dogs';
 
 import { replies } from './client';
@@ -17,6 +17,13 @@ function replaceCard(dogId: string, card: Dog | null): void {
     );
     query.setState({ data });
   }
+}
+
+export function feedCardOf(dogId: string): Dog | undefined {
+  return replies
+    .getQueriesData<Pages<Dog>>({ queryKey: keys.feed })
+    .flatMap(([, feed]) => itemsOf(feed, ({ id }) => id))
+    .find(({ id }) => id === dogId);
 }
 
 /** Drops all that the device holds of a dog that is hidden or withdrawn. */

@@ -32,7 +32,7 @@ export function FinderCard({
     <MiniMap
       dog={{ ...dog, lat, lng, barangay, city }}
       initialArea={areaOfTrail([{ lat, lng }])}
-      markers={[{ id, lat, lng, label: barangay, look: { kind: 'missing' } }]}
+      markers={[{ id, lat, lng, label: barangay, look: { kind: 'stray' } }]}
     >
       <Column gap="sm" pad="md" style={{ paddingTop: 0 }}>
         {note ? <Text variant="prose" selectable>{`“${note}”`}</Text> : null}

@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { objectionIn } from '@/domain/outbox/verdict';
-import { closeReceipt, useSightingReceipt, type SightingReceipt } from '@/hooks/useSightingReceipt';
+import { closeReceipt, type SightingReceipt } from '@/hooks/useSightingReceipt';
 import { refusalText } from '@/i18n/errorText';
 
 const BADGES = {
@@ -23,7 +23,7 @@ function openOutbox(): void {
   router.push('/outbox');
 }
 
-function Receipt({ pet, verdict, withMe }: SightingReceipt): ReactElement {
+export function ReceiptSheet({ pet, verdict, withMe }: SightingReceipt): ReactElement {
   const { t } = useTranslation();
   const objection = objectionIn(verdict);
   const outcome = objection ? 'refused' : verdict.outcome;
@@ -55,10 +55,4 @@ function Receipt({ pet, verdict, withMe }: SightingReceipt): ReactElement {
       </Column>
     </Sheet>
   );
-}
-
-/** Says what became of the sighting just sent, also where the profile under it cannot load. */
-export function ReceiptSheet({ dogId }: { dogId: string }): ReactElement | null {
-  const receipt = useSightingReceipt();
-  return useIsFocused() && receipt?.pet.id === dogId ? <Receipt {...receipt} /> : null;
 }
