@@ -74,16 +74,16 @@ export function draftFromProfile(pet: Profile): MissingDraft {
   };
 }
 
-export const sightingFormSchema = z.object({
+export const iSawThemSchema = z.object({
   place: placeField,
   at: seenAtField,
   withMe: z.boolean(),
   note: newActivitySchema.shape.note,
   photoKeys: photosField,
 });
-export type Sighting = z.output<typeof sightingFormSchema>;
+export type Sighting = z.output<typeof iSawThemSchema>;
 
-export const BLANK_SIGHTING: z.input<typeof sightingFormSchema> = {
+export const BLANK_SIGHTING: z.input<typeof iSawThemSchema> = {
   place: null,
   at: NOW,
   withMe: false,

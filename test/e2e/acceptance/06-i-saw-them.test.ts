@@ -1,4 +1,3 @@
-import { Person } from '../../support/person';
 import { northOf } from '../../support/places';
 import { addPhoto, button, confirmPlace } from '../support/actions';
 import { expect, HERE, test } from '../support/fixtures';

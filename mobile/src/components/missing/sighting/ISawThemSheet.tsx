@@ -11,7 +11,7 @@ import { PlaceField } from '@/components/form/PlaceField';
 import { SeenAtField } from '@/components/missing/SeenAtField';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { BLANK_SIGHTING, sightingFormSchema } from '@/domain/missingForms';
+import { BLANK_SIGHTING, iSawThemSchema } from '@/domain/missingForms';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { sendSighting } from '@/hooks/useSightingReceipt';
 import { prefer } from '@/stores/preferences';
@@ -24,7 +24,7 @@ export function ISawThemSheet({ dog, onClose }: EntrySheetHost): ReactElement {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
   const draftKey = `sighting:${dog.id}`;
-  const { control, submitOnce } = useDraftForm(draftKey, sightingFormSchema, BLANK_SIGHTING);
+  const { control, submitOnce } = useDraftForm(draftKey, iSawThemSchema, BLANK_SIGHTING);
   const withMe = useWatch({ control, name: 'withMe' });
   const { lat, lng } = dog;
   const name = dog.name ?? '';
