@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { buildArt } from './assets/art';
 import { buildBrand } from './assets/brand';
 import { buildFonts } from './assets/fonts';
+import { buildIcons } from './assets/icons';
 import { buildMarkers } from './assets/markers';
 import { buildOrnaments } from './assets/ornaments';
 import { buildPageAssets } from './assets/pages';
@@ -11,6 +12,7 @@ const folder = (name: string): string =>
 
 await Promise.all([
   buildFonts(folder('fonts')),
+  buildIcons(folder('fonts')),
   buildBrand(folder('brand')),
   buildMarkers(folder('markers')),
   buildArt(folder('art')),

@@ -1,13 +1,15 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
-import { AddressStep } from '@/components/signIn/AddressStep';
-import { CodeStep } from '@/components/signIn/CodeStep';
+import { deferred } from '@/components/deferred/deferred';
 import { SignInFrame } from '@/components/signIn/SignInFrame';
 import { useGoBack } from '@/hooks/useGoBack';
 import { settleSignInGate, SIGN_IN_REASONS } from '@/hooks/useSignInGate';
 import { useIsSignedIn } from '@/stores/session';
 import { isStillGood, useSignInProgress } from '@/stores/signInProgress';
+
+const AddressStep = deferred('AddressStep');
+const CodeStep = deferred('CodeStep');
 
 export default function SignInRoute(): ReactElement {
   const params = useLocalSearchParams<{ reason?: string }>();

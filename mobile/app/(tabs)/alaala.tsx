@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MemorialWall } from '@/components/alaala/MemorialWall';
+import { deferred } from '@/components/deferred/deferred';
 import { TabScreen } from '@/components/frame/TabScreen';
 import { MoodContext } from '@/design/theme';
+
+const MemorialWall = deferred('MemorialWall');
 
 export default function AlaalaTab(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '@/components/frame/TabScreen';
-import { CommunityMap } from '@/components/map/CommunityMap';
+import { deferred } from '@/components/deferred/deferred';
+
+const CommunityMap = deferred('CommunityMap');
 
 export default function MapTab(): ReactElement {
   const { t } = useTranslation();

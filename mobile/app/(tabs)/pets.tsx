@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '@/components/frame/TabScreen';
-import { OwnPetList } from '@/components/pets/OwnPetList';
+import { deferred } from '@/components/deferred/deferred';
+
+const OwnPetList = deferred('OwnPetList');
 
 export default function MyAspinsTab(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { PetEditor } from '@/components/pets/PetEditor';
+import { deferred } from '@/components/deferred/deferred';
 import { addPet } from '@/stores/private/pets';
+
+const PetEditor = deferred('PetEditor');
 
 export default function AddPetRoute(): ReactElement {
   return <PetEditor onSave={(details) => router.replace(`/pets/${addPet(details).id}`)} />;

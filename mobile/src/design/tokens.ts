@@ -92,6 +92,7 @@ export const fonts = {
   display: 'Montserrat-Bold',
   regular: 'Inter-Regular',
   bold: 'Inter-Bold',
+  icons: 'Ionicons',
 } as const;
 
 export const textStyles = {

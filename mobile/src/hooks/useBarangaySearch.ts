@@ -8,9 +8,9 @@ const MOST_RESULTS = 25;
 
 // The list of 42,011 is code that loads on demand, so the first screen does not wait for it.
 export const barangayDirectoryQuery = queryOptions({
-  queryKey: ['barangayDirectory'],
+  queryKey: ['code', 'barangays'],
   queryFn: (): Promise<typeof directory> => import('@kapitaso/contract/barangaySearch'),
-  staleTime: Infinity,
+  staleTime: 'static',
   structuralSharing: false,
   meta: { unsaved: true },
 });

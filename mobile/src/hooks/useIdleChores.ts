@@ -1,3 +1,4 @@
+import type { FetchQueryOptions } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { preloadMap } from '@/platform/map/MapCanvas';
@@ -8,17 +9,22 @@ import { sweepAbandonedPhotos } from '@/services/devicePhotos';
 import { barangayDirectoryQuery } from './useBarangaySearch';
 
 /** Long enough for the first cards and their photos to have had the connection to themselves. */
-const SETTLING_MS = 2500;
+const SETTLING_MS = 2000;
 
 /** Fetches the parts of the app that load lazily, so that they are there when the signal is not. */
-export function useIdleChores(): void {
+export function useIdleChores<Screens>(
+  screens: FetchQueryOptions<Screens, Error, Screens, string[]>,
+): void {
   useEffect(() => {
+    async function preload(): Promise<void> {
+      await replies.prefetchQuery(screens);
+      await Promise.all([preloadMap(), replies.prefetchQuery(barangayDirectoryQuery)]);
+      await keepAppForOffline();
+    }
     const timer = setTimeout(() => {
-      Promise.all([preloadMap(), replies.prefetchQuery(barangayDirectoryQuery)])
-        .then(keepAppForOffline)
-        .catch(console.warn);
+      preload().catch(console.warn);
       sweepAbandonedPhotos().catch(console.warn);
     }, SETTLING_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [screens]);
 }

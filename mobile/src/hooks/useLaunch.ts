@@ -1,5 +1,6 @@
 import interBold from '@assets/fonts/Inter-Bold.ttf';
 import interRegular from '@assets/fonts/Inter-Regular.ttf';
+import ionicons from '@assets/fonts/Ionicons.ttf';
 import montserratBold from '@assets/fonts/Montserrat-Bold.ttf';
 import type { QueryClient } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
@@ -19,6 +20,7 @@ async function prepare(): Promise<void> {
     [fonts.regular]: interRegular,
     [fonts.bold]: interBold,
     [fonts.display]: montserratBold,
+    [fonts.icons]: ionicons,
   }).catch(console.warn);
   // A browser redraws its text when a font arrives; a phone must have it first.
   await Promise.all([deviceStoresLoaded(), restoreReplies(), Platform.OS !== 'web' && fontsLoaded]);

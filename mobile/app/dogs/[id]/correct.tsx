@@ -2,8 +2,10 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CorrectReport } from '@/components/missing/reporting/CorrectReport';
+import { deferred } from '@/components/deferred/deferred';
 import { WithDog } from '@/components/profile/WithDog';
+
+const CorrectReport = deferred('CorrectReport');
 
 export default function CorrectReportRoute(): ReactElement {
   const { t } = useTranslation();

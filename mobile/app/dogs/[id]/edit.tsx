@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WithDog } from '@/components/profile/WithDog';
-import { TagCorrectionForm } from '@/components/tagging/TagCorrectionForm';
+import { deferred } from '@/components/deferred/deferred';
 import { canCorrectTag } from '@/domain/naming';
+
+const TagCorrectionForm = deferred('TagCorrectionForm');
 
 export default function EditRoute(): ReactElement {
   const { t } = useTranslation();

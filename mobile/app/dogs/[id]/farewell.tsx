@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DogFarewell } from '@/components/alaala/DogFarewell';
+import { deferred } from '@/components/deferred/deferred';
 import { WithDog } from '@/components/profile/WithDog';
 import { MoodContext } from '@/design/theme';
+
+const DogFarewell = deferred('DogFarewell');
 
 export default function FarewellRoute(): ReactElement {
   const { t } = useTranslation();

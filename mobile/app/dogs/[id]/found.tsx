@@ -2,8 +2,10 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Celebration } from '@/components/missing/found/Celebration';
+import { deferred } from '@/components/deferred/deferred';
 import { WithDog } from '@/components/profile/WithDog';
+
+const Celebration = deferred('Celebration');
 
 export default function FoundRoute(): ReactElement {
   const { t } = useTranslation();

@@ -15,6 +15,8 @@ function profileOf(dog: Profile): ReactElement {
   return <StrayProfile key={dog.id} dog={dog} />;
 }
 
+const DogProfile = deferred('DogProfile');
+
 export default function ProfileRoute(): ReactElement {
   const { t } = useTranslation();
   const dogId = useLocalSearchParams<{ id: string }>().id.toLowerCase();

@@ -2,9 +2,11 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DogMemorial } from '@/components/alaala/DogMemorial';
+import { deferred } from '@/components/deferred/deferred';
 import { WithDog } from '@/components/profile/WithDog';
 import { MoodContext } from '@/design/theme';
+
+const DogMemorial = deferred('DogMemorial');
 
 export default function MemorialRoute(): ReactElement {
   const { t } = useTranslation();

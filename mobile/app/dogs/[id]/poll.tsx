@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NamingPoll } from '@/components/polls/NamingPoll';
+import { deferred } from '@/components/deferred/deferred';
 import { WithDog } from '@/components/profile/WithDog';
+
+const NamingPoll = deferred('NamingPoll');
 
 export default function PollRoute(): ReactElement {
   const { t } = useTranslation();

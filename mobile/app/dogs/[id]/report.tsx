@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WithDog } from '@/components/profile/WithDog';
-import { ReportForm } from '@/components/reports/ReportForm';
+import { deferred } from '@/components/deferred/deferred';
+
+const ReportForm = deferred('ReportForm');
 
 type Params = Partial<Record<'activityId' | 'messageId' | 'photoKey' | 'story' | 'alive', string>>;
 

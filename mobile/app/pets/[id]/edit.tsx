@@ -2,10 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PetEditor } from '@/components/pets/PetEditor';
+import { deferred } from '@/components/deferred/deferred';
 import { WithPet } from '@/components/pets/WithPet';
 import { useGoBack } from '@/hooks/useGoBack';
 import { updatePet } from '@/stores/private/pets';
+
+const PetEditor = deferred('PetEditor');
 
 export default function EditOwnPetRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PetFarewell } from '@/components/alaala/PetFarewell';
+import { deferred } from '@/components/deferred/deferred';
 import { WithPet } from '@/components/pets/WithPet';
 import { MoodContext } from '@/design/theme';
+
+const PetFarewell = deferred('PetFarewell');
 
 export default function PetFarewellRoute(): ReactElement {
   const { t } = useTranslation();

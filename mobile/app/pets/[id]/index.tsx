@@ -2,8 +2,10 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OwnPetScreen } from '@/components/pets/OwnPetScreen';
+import { deferred } from '@/components/deferred/deferred';
 import { WithPet } from '@/components/pets/WithPet';
+
+const OwnPetScreen = deferred('OwnPetScreen');
 
 export default function OwnPetRoute(): ReactElement {
   const { t } = useTranslation();

@@ -2,9 +2,11 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PetMemorial } from '@/components/alaala/PetMemorial';
+import { deferred } from '@/components/deferred/deferred';
 import { WithPet } from '@/components/pets/WithPet';
 import { MoodContext } from '@/design/theme';
+
+const PetMemorial = deferred('PetMemorial');
 
 export default function PetMemorialRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReportMissing } from '@/components/missing/reporting/ReportMissing';
+import { deferred } from '@/components/deferred/deferred';
 import { WithPet } from '@/components/pets/WithPet';
+
+const ReportMissing = deferred('ReportMissing');
 
 export default function ReportMissingRoute(): ReactElement {
   const { t } = useTranslation();

@@ -3,8 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WithPet } from '@/components/pets/WithPet';
-import { ReminderEditor } from '@/components/reminders/ReminderEditor';
+import { deferred } from '@/components/deferred/deferred';
 import { findReminder } from '@/stores/private/reminders';
+
+const ReminderEditor = deferred('ReminderEditor');
 
 export default function ReminderRoute(): ReactElement {
   const { t } = useTranslation();

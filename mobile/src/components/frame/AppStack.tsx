@@ -1,6 +1,7 @@
 import { router, Stack, useNavigationContainerRef } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
+import { deferredScreensQuery } from '@/components/deferred/deferred';
 import { useIdleChores } from '@/hooks/useIdleChores';
 import { useReminderAlarms } from '@/hooks/useReminderAlarms';
 import { useServerSync } from '@/hooks/useServerSync';
@@ -17,7 +18,7 @@ function returnToStart(screen?: { name: string }): void {
 export function AppStack(): ReactElement {
   useServerSync();
   useReminderAlarms();
-  useIdleChores();
+  useIdleChores(deferredScreensQuery);
   const navigation = useNavigationContainerRef();
   useEffect(
     () =>

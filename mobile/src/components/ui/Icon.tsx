@@ -1,11 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import glyphs from '@assets/fonts/Ionicons.json';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text } from 'react-native';
 
 import { usePalette } from '@/design/theme';
-import { size as sizes, type ColourName } from '@/design/tokens';
+import { fonts, size as sizes, type ColourName } from '@/design/tokens';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** To use another of the Ionicons, write its name in the source and run `npm run assets`. */
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -14,14 +15,24 @@ interface IconProps {
 }
 
 export function Icon({ name, size = sizes.icon, colour = 'text' }: IconProps): ReactElement {
-  const colours = usePalette();
-  // The box holds the icon's place while its font loads.
+  const color = usePalette()[colour];
   return (
-    <View
+    <Text
       aria-hidden
-      style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
+      allowFontScaling={false}
+      style={{
+        color,
+        width: size,
+        height: size,
+        fontSize: size,
+        lineHeight: size,
+        fontFamily: fonts.icons,
+        includeFontPadding: false,
+        flexShrink: 0,
+        userSelect: 'none',
+      }}
     >
-      <Ionicons name={name} size={size} color={colours[colour]} />
-    </View>
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
   );
 }

@@ -1,6 +1,6 @@
 import { DAY_MS, SECOND_MS } from '@kapitaso/contract/limits';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import { Refusal } from '@/domain/failures';
@@ -57,7 +57,8 @@ export async function restoreReplies(): Promise<void> {
 
 /** Forgets every reply, on screen and on the device: they may hold another user's view. */
 export function forgetReplies(): void {
-  replies.removeQueries({ type: 'inactive' });
-  void replies.resetQueries();
+  const predicate = ({ queryKey }: Query): boolean => queryKey[0] !== 'code';
+  replies.removeQueries({ type: 'inactive', predicate });
+  void replies.resetQueries({ predicate });
   void persister.removeClient();
 }

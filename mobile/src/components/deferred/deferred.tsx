@@ -1,0 +1,27 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { createElement, type ComponentType, type ReactElement } from 'react';
+
+import { AwaitingReply } from '@/components/ui/AwaitingReply';
+
+import type * as screens from './screens';
+
+type Screens = typeof screens;
+
+// A query, so that a load which failed offline is tried again like any other request.
+export const deferredScreensQuery = queryOptions({
+  queryKey: ['code', 'screens'],
+  queryFn: (): Promise<Screens> => import('./screens'),
+  staleTime: 'static',
+  structuralSharing: false,
+  meta: { unsaved: true },
+});
+
+/** A component from `screens.ts`, which the feed does not wait for. */
+export function deferred<Name extends keyof Screens>(name: Name): Screens[Name] {
+  function Deferred(props: object): ReactElement {
+    const query = useQuery(deferredScreensQuery);
+    if (!query.data) return <AwaitingReply query={query} />;
+    return createElement(query.data[name] as ComponentType<object>, props);
+  }
+  return Deferred as Screens[Name];
+}
