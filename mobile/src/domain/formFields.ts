@@ -1,4 +1,4 @@
-import type { FieldProblem, Pin } from '@kapitaso/contract/fields';
+import type { FieldProblem } from '@kapitaso/contract/fields';
 import { barangaySchema } from '@kapitaso/contract/places';
 import { z } from 'zod';
 
@@ -12,9 +12,6 @@ export function formProblem(problem: FormProblem): { params: { problem: FormProb
 
 const placeSchema = z.object({ lat: z.number(), lng: z.number(), barangay: barangaySchema });
 
-/** A pin that the user has confirmed, and its barangay. */
-export type Place = z.infer<typeof placeSchema>;
-
 export const placeField = placeSchema
   .nullable()
   .refine((place): boolean => place !== null, formProblem('pin'))
@@ -25,7 +22,3 @@ export const requiredPhotosField = photosField.refine(
   (photos) => photos.length > 0,
   formProblem('photo'),
 );
-
-export function pinOf({ lat, lng, barangay }: Place): Pin {
-  return { lat, lng, barangayCode: barangay.code };
-}

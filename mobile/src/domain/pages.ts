@@ -30,3 +30,14 @@ export function mapPages<Item>(
 export function firstPages<Data>(data: InfiniteData<Data>, count: number): InfiniteData<Data> {
   return { pages: data.pages.slice(0, count), pageParams: data.pageParams.slice(0, count) };
 }
+
+export function isPaged(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+const PAGES_KEPT = 2;
+
+/** What is worth keeping of a reply that nobody is reading. */
+export function withoutDeepPages(data: unknown): unknown {
+  return isPaged(data) && data.pages.length > PAGES_KEPT ? firstPages(data, PAGES_KEPT) : data;
+}

@@ -1,23 +1,18 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
-import { firstPages } from './pages';
+import { withoutDeepPages } from './pages';
 
 /** Android cannot read back an entry over about 2 MB, and a character may take three bytes. */
 const MOST_CHARACTERS = 600_000;
-const PAGES_KEPT = 2;
 
 type SavedQuery = PersistedClient['clientState']['queries'][number];
 
-const isPaged = (data: unknown): data is InfiniteData<unknown> =>
-  typeof data === 'object' && data !== null && 'pageParams' in data;
-
 function lastGoodReply(query: SavedQuery): SavedQuery {
-  const { data } = query.state;
-  const kept = isPaged(data) ? firstPages(data, PAGES_KEPT) : data;
+  const data = withoutDeepPages(query.state.data);
   return {
     ...query,
-    state: { ...query.state, data: kept, status: 'success', error: null, fetchFailureReason: null },
+    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
   };
 }
 

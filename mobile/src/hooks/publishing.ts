@@ -1,4 +1,4 @@
-import { pinOf } from '@/domain/formFields';
+import { pinOf } from '@/domain/place';
 import type { MissingDetails } from '@/domain/missingForms';
 import { missingDraftKey, unsentReportOf } from '@/domain/missingReports';
 import { i18n } from '@/i18n/setup';

@@ -3,7 +3,7 @@ import type { Dog } from '@kapitaso/contract/dogs';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { pinOf, type Place } from '@/domain/formFields';
+import { pinOf, type Place } from '@/domain/place';
 import type { Entry } from '@/domain/timeline';
 import { newId } from '@/platform/ids';
 import { editNote } from '@/services/activity';

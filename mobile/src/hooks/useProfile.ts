@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import { isRefusal } from '@/domain/failures';
 import type { OutboxItemOf } from '@/domain/outbox/items';
 import { dogWithPending, pendingProfile, type MaybePending } from '@/domain/outbox/pending';
-import { profileQuery, refreshDog } from '@/services/cache/dogs';
+import { catchUpOnDog, profileQuery } from '@/services/cache/dogs';
 import { useOutboxItems, useOutboxStore } from '@/stores/outbox';
 
 import { useCoalesced } from './useCoalesced';
@@ -44,7 +44,7 @@ export function useProfile(wantedId: string | null): ProfileState {
   const soon = useCoalesced(EVENT_BURST_MS);
   useLiveEvents({ dogIds: query.data ? [query.data.id] : [] }, (event) => {
     if (isOnServer && (event.type === 'reconnected' || event.dogId === dogId))
-      soon(() => refreshDog(dogId));
+      soon(() => catchUpOnDog(dogId));
   });
 
   const dog = useMemo(() => {

@@ -1,7 +1,7 @@
 import type { Dog } from '@kapitaso/contract/dogs';
 import { create } from 'zustand';
 
-import { pinOf } from '@/domain/formFields';
+import { pinOf } from '@/domain/place';
 import type { Sighting } from '@/domain/missingForms';
 import type { Verdict } from '@/domain/outbox/verdict';
 import { i18n } from '@/i18n/setup';

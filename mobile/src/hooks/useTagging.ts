@@ -3,7 +3,7 @@ import type { CoatColour } from '@kapitaso/contract/vocabulary';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { pinOf, type Place } from '@/domain/formFields';
+import { pinOf, type Place } from '@/domain/place';
 import type { Tag } from '@/domain/tagForm';
 import { newId } from '@/platform/ids';
 import { keys } from '@/services/cache/keys';

@@ -1,31 +1,3 @@
-import type { Profile } from '@kapitaso/contract/dogs';
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { deferred } from '@/components/deferred/deferred';
 
-import { MissingProfile } from '@/components/missing/MissingProfile';
-import { SightingSheets } from '@/components/missing/sighting/SightingSheets';
-import { StrayProfile } from '@/components/profile/StrayProfile';
-import { WithDog } from '@/components/profile/WithDog';
-import { usePetOfRefusedReport } from '@/hooks/useOwnReports';
-
-function profileOf(dog: Profile): ReactElement {
-  if (dog.status === 'deceased') return <Redirect href={`/dogs/${dog.id}/memorial`} />;
-  if (dog.kind === 'missingPet') return <MissingProfile key={dog.id} dog={dog} />;
-  return <StrayProfile key={dog.id} dog={dog} />;
-}
-
-const DogProfile = deferred('DogProfile');
-
-export default function ProfileRoute(): ReactElement {
-  const { t } = useTranslation();
-  const dogId = useLocalSearchParams<{ id: string }>().id.toLowerCase();
-  const unreported = usePetOfRefusedReport(dogId);
-  if (unreported) return <Redirect href={`/pets/${unreported.id}/missing`} />;
-  return (
-    <>
-      <WithDog title={t('profile.title')}>{profileOf}</WithDog>
-      <SightingSheets dogId={dogId} />
-    </>
-  );
-}
+export default deferred('ProfileScreen');

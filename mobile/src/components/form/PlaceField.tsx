@@ -6,7 +6,7 @@ import { PlaceSheet, type PlaceStep } from '@/components/place/PlaceSheet';
 import { Button } from '@/components/ui/Button';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Stack';
-import type { Place } from '@/domain/formFields';
+import type { Place } from '@/domain/place';
 
 import { Field, type Bound } from './Field';
 

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { Place } from '@/domain/formFields';
+import type { Place } from '@/domain/place';
 import type { TagDraft } from '@/domain/tagForm';
 import { distanceText } from '@/i18n/placeWords';
 

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { noteOnlySchema } from '@/domain/entryForms';
-import type { Place } from '@/domain/formFields';
+import type { Place } from '@/domain/place';
 import type { TagDraft } from '@/domain/tagForm';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useEntryActions } from '@/hooks/useEntryActions';

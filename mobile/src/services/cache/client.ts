@@ -4,6 +4,7 @@ import { QueryClient, type Query } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import { Refusal } from '@/domain/failures';
+import { withoutDeepPages } from '@/domain/pages';
 import { serialiseReplies } from '@/domain/savedReplies';
 import { deviceStorage } from '@/platform/storage';
 
@@ -30,6 +31,13 @@ export const replies = new QueryClient({
     },
     mutations: { networkMode: 'always' },
   },
+});
+
+// Opening a list again would otherwise refetch every page that was ever scrolled to.
+replies.getQueryCache().subscribe(({ type, query }) => {
+  if (type !== 'observerRemoved' || query.getObserversCount() > 0) return;
+  const data = withoutDeepPages(query.state.data);
+  if (data !== query.state.data) query.setState({ data });
 });
 
 const persister = createAsyncStoragePersister({

@@ -1,13 +1,16 @@
 import type { Activity } from '@kapitaso/contract/activity';
 import type { Dog, Profile } from '@kapitaso/contract/dogs';
+import type { QueryFilters } from '@tanstack/react-query';
 
 import { isRefusal } from '@/domain/failures';
 import { placeNewDog, type FeedScope } from '@/domain/feed';
-import { itemsOf, mapPages, type Pages } from '@/domain/pages';
+import { isPaged, itemsOf, mapPages, type Pages } from '@/domain/pages';
 import { fetchProfile } from '@/services/dogs';
 
 import { replies } from './client';
 import { keys } from './keys';
+
+const LIVE_PAGES = 10;
 
 // Cards are changed where they stand. Refetching the feed would reorder it under the reader.
 function replaceCard(dogId: string, card: Dog | null): void {
@@ -59,14 +62,26 @@ export function profileQuery(dogId: string): {
 }
 
 /** Call after any change to a dog: refetches what is open of it, and updates its feed card. */
-export async function refreshDog(dogId: string): Promise<void> {
+export async function refreshDog(
+  dogId: string,
+  predicate?: QueryFilters['predicate'],
+): Promise<void> {
+  const ofDog = { queryKey: keys.dog(dogId), predicate };
   // A first load that is still under way may have been answered before the change.
-  await replies.cancelQueries({ queryKey: keys.dog(dogId) });
+  await replies.cancelQueries(ofDog);
   await Promise.all([
-    replies.invalidateQueries({ queryKey: keys.dog(dogId) }),
+    replies.invalidateQueries(ofDog),
     replies.invalidateQueries({ queryKey: keys.dogLists }),
     replies.prefetchQuery(profileQuery(dogId)),
   ]);
+}
+
+/** For somebody else's change. A reader far down a list is spared refetching its every page. */
+export function catchUpOnDog(dogId: string): Promise<void> {
+  return refreshDog(
+    dogId,
+    ({ state: { data } }) => !isPaged(data) || data.pages.length <= LIVE_PAGES,
+  );
 }
 
 // What the server has just accepted goes straight into the cache, so that it never blinks out

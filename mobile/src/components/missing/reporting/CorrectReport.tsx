@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnsavedDraft } from '@/components/form/UnsavedDraft';
-import { pinOf } from '@/domain/formFields';
+import { pinOf } from '@/domain/place';
 import { draftFromProfile, missingFormSchema, type MissingDetails } from '@/domain/missingForms';
 import { useDogCorrection } from '@/hooks/useDogCorrection';
 import { useDraftForm } from '@/hooks/useDraftForm';
