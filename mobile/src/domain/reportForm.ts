@@ -24,9 +24,8 @@ export function subjectOf(
   return post.story ? 'story' : 'profile';
 }
 
-/** An incorrect sighting counts toward hiding a whole stray, so it is not offered on one post. */
-export function reasonsFor({ kind, status }: Dog, post: PostReference): ReportReason[] {
-  const aboutSightings =
-    kind === 'missingPet' || (status === 'active' && subjectOf(post) === 'profile');
+/** Only a living dog's profile or one of its entries can be an incorrect sighting. */
+export function reasonsFor({ status }: Dog, post: PostReference): ReportReason[] {
+  const aboutSightings = status !== 'deceased' && subjectOf(post) !== 'photo';
   return REPORT_REASONS.filter((reason) => aboutSightings || reason !== 'incorrectSighting');
 }

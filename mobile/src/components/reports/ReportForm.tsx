@@ -70,7 +70,7 @@ export function ReportForm({ dog, post, alive }: ReportFormProps): ReactElement 
             label={question}
             reasons={reasonsFor(dog, post)}
             chosen={reason.value}
-            canHide={dog.kind === 'stray'}
+            canHide={dog.kind === 'stray' && subject === 'profile'}
             onChoose={reason.onChange}
           />
         </Field>
