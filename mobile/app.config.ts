@@ -1,5 +1,4 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 const APP_ID = 'ph.kapitaso.app';
 const TEAL = '#0B5369';
@@ -22,14 +21,23 @@ const crashPlugins: ExpoConfig['plugins'] = [
   ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
 ];
 
-/** Given the Google file, Android would fetch a push token at launch, push server or not. */
-const withPushTokenOnRequest: ConfigPlugin = (base) =>
-  withAndroidManifest(base, (mod) => {
-    const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
-    const application = getMainApplicationOrThrow(mod.modResults);
-    addMetaDataItemToMainApplication(application, 'firebase_messaging_auto_init_enabled', 'false');
-    return mod;
-  });
+/** The reasons in iOS's permission prompts. Android words its own. */
+const REASONS = {
+  en: {
+    NSLocationWhenInUseUsageDescription:
+      'Kapitaso reads your location once to place a pin or centre the map. Only a pin you confirm is shared.',
+    NSCameraUsageDescription: 'Kapitaso uses the camera to photograph a stray or your own pet.',
+    NSPhotoLibraryUsageDescription: 'Kapitaso uses the photos you choose to show a dog.',
+  },
+  fil: {
+    NSLocationWhenInUseUsageDescription:
+      'Isang beses lang kukunin ng Kapitaso ang lokasyon mo para mailagay ang pin o maigitna ang mapa. Ang pin na kinumpirma mo lang ang ibabahagi.',
+    NSCameraUsageDescription:
+      'Ginagamit ng Kapitaso ang camera para makunan ng litrato ang aspin o ang alaga mo.',
+    NSPhotoLibraryUsageDescription:
+      'Ginagamit ng Kapitaso ang mga litratong pipiliin mo para maipakita ang aso.',
+  },
+};
 
 const config: ExpoConfig = {
   name: 'Kapitaso',
@@ -40,17 +48,21 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/brand/icon.png',
+  locales: { en: { ios: REASONS.en }, fil: { ios: REASONS.fil } },
   ios: {
     bundleIdentifier: APP_ID,
     googleServicesFile: GOOGLE_SERVICES_PLIST,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
     config: { usesNonExemptEncryption: false },
-    infoPlist: { LSApplicationQueriesSchemes: ['maps', 'comgooglemaps', 'waze'] },
+    infoPlist: {
+      ...REASONS.en,
+      LSApplicationQueriesSchemes: ['maps', 'comgooglemaps', 'waze'],
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
   },
   android: {
     package: APP_ID,
     googleServicesFile: GOOGLE_SERVICES_JSON,
-    // A backup would copy private pets off the device.
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
@@ -81,30 +93,24 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Kapitaso reads your location once to place a pin. Only the pin you confirm is shared.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
       },
     ],
-    [
-      'expo-image-picker',
-      {
-        cameraPermission: 'Kapitaso uses the camera to photograph the dog you are tagging.',
-        photosPermission: 'Kapitaso uses the photos you choose to show a dog.',
-        microphonePermission: false,
-      },
-    ],
+    ['expo-image-picker', { microphonePermission: false }],
     [
       'expo-notifications',
       { icon: './assets/brand/notification-icon.png', color: TEAL, defaultChannel: 'alerts' },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_KEY }],
+    './plugins/withoutAndroidBackup',
+    './plugins/withPushTokenOnRequest',
+    ['./plugins/withReleaseSettings', { apiUrl: API_URL, androidMapsKey: ANDROID_MAPS_KEY }],
     ...(reportsCrashes ? crashPlugins : []),
   ],
   experiments: { baseUrl: process.env.WEB_BASE_PATH },
   extra: { hasAndroidMapsKey: Boolean(ANDROID_MAPS_KEY), reportsCrashes },
 };
 
-export default withPushTokenOnRequest(config);
+export default config;

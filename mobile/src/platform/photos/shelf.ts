@@ -1,3 +1,4 @@
+import { requireOptionalNativeModule } from 'expo';
 import { Directory, File, Paths } from 'expo-file-system';
 
 /** Where photos stay until the server has them; a private pet's stays for good. */
@@ -11,6 +12,11 @@ export interface PhotoShelf {
   remove: (name: string) => Promise<void>;
 }
 
+/** From modules/backup-exclusion. Android backs up nothing, and Expo Go has no module of ours. */
+const backups = requireOptionalNativeModule<{ exclude: (folderUri: string) => Promise<void> }>(
+  'BackupExclusion',
+);
+
 // Found anew each time: iOS moves the documents folder when the app is updated.
 const folder = (): Directory => new Directory(Paths.document, 'photos');
 const fileOf = (name: string): File => new File(folder(), name);
@@ -19,6 +25,7 @@ export const photoShelf: PhotoShelf = {
   sizeOf: async (temporaryUri) => new File(temporaryUri).size,
   keep: async (name, temporaryUri) => {
     folder().create({ idempotent: true });
+    await backups?.exclude(folder().uri);
     await new File(temporaryUri).move(fileOf(name));
   },
   uriOf: async (name) => fileOf(name).uri,

@@ -66,8 +66,8 @@ export function privacyPage(voice: Voice, site: ServerInfo): WebPage {
       'Ang mensaheng “Nasa akin siya”. May-ari at nakapulot lang ang makakakita, at ang mga moderator kung i-report ito ng isa sa kanila.',
     ),
     say(
-      'Your own pets and reminders. They stay on your device, and in an iPhone’s own backup. We get only what you put in a missing report.',
-      'Ang sarili mong mga alaga at paalala. Nasa device mo lang ang mga ito, at sa sariling backup ng iPhone. Ang ilalagay mo lang sa report ng nawawala ang makakarating sa amin.',
+      'Your own pets and reminders. They stay on your device, and the app keeps them out of its backups, so they do not move to a new phone. We get only what you put in a missing report.',
+      'Ang sarili mong mga alaga at paalala. Nasa device mo lang ang mga ito at hindi isinasama ng app sa backup, kaya hindi malilipat sa bagong phone. Ang ilalagay mo lang sa report ng nawawala ang makakarating sa amin.',
     ),
   ];
   const kept = [
