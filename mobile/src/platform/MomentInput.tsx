@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Platform, Pressable, Text, View } from 'react-native';
+import { Keyboard, Platform, Pressable, Text, View } from 'react-native';
 
 import { usePalette } from '@/design/theme';
 import { size, space, textStyles } from '@/design/tokens';
@@ -27,6 +27,8 @@ export function MomentInput({
   const [wheelShown, setWheelShown] = useState(false);
 
   function open(): void {
+    // The keyboard of another field would cover the wheel.
+    Keyboard.dismiss();
     const start = value ?? new Date();
     if (Platform.OS === 'ios') {
       // The wheel reports changes only, so what it first shows must count as chosen.

@@ -27,8 +27,6 @@ export async function uploadPhoto(photo: string): Promise<string> {
   form.append('photo', part);
   const { key } = await write<{ key: string }>('POST', '/media', form, {
     timeout: UPLOAD_TIMEOUT_MS,
-    // Left to itself, axios labels it a URL-encoded form on phones, and Android will not send it.
-    headers: { 'Content-Type': 'multipart/form-data' },
   });
   return key;
 }

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PinnedBar } from '@/components/ui/PinnedBar';
 import { usePalette } from '@/design/theme';
 import { space } from '@/design/tokens';
+import { AboveKeyboard, FieldScroller } from '@/platform/keyboard';
 
 import { SignalStrip } from './SignalStrip';
 import { TopBar, type TopBarProps } from './TopBar';
@@ -28,24 +29,20 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={{ flex: 1, backgroundColor: usePalette().page }}
-    >
+    <AboveKeyboard style={{ flex: 1, backgroundColor: usePalette().page }}>
       <TopBar {...topBar} />
       <SignalStrip />
       {bare ? (
         <View style={{ flex: 1, overflow: 'hidden' }}>{children}</View>
       ) : (
-        <ScrollView
+        <FieldScroller
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1, gap: space.lg, padding: space.lg }}
         >
           {children}
-        </ScrollView>
+        </FieldScroller>
       )}
       {footer ? <PinnedBar>{footer}</PinnedBar> : <View style={{ height: insets.bottom }} />}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

@@ -1,15 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { brand, size } from '@/design/tokens';
+import { AboveKeyboard } from '@/platform/keyboard';
+import { ModalLayer } from '@/platform/ModalLayer';
 
 interface OverlayProps {
   label: string;
@@ -20,23 +14,15 @@ interface OverlayProps {
 
 /** The dimmed layer under a sheet or a dialog. It is open for as long as it is mounted. */
 export function Overlay({ label, onClose, style, children }: OverlayProps): ReactElement {
-  // No native animation: iOS will not present one modal while another is still animating away.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={label} onClose={onClose}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+      <AboveKeyboard style={styles.column}>
         <View onAccessibilityEscape={onClose} style={[styles.column, style]}>
           {children}
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </AboveKeyboard>
+    </ModalLayer>
   );
 }
 

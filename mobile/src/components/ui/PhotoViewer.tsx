@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,6 +40,7 @@ export function PhotoViewer({
       onClose={onClose}
       style={{ backgroundColor: brand.black, paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
+      <StatusBar style="light" />
       <Row pad="sm" style={{ justifyContent: 'space-between' }}>
         <IconButton look="overPhoto" icon="close" label={t('common.close')} onPress={onClose} />
         {onReport && shown ? (

@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, Platform, ScrollView, View } from 'react-native';
+import { Animated, Easing, Platform, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/design/theme';
 import { corner, space } from '@/design/tokens';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { FieldScroller } from '@/platform/keyboard';
 import { SwipeDown } from '@/platform/SwipeDown';
 
 import { IconButton } from './IconButton';
@@ -76,13 +77,9 @@ export function Sheet({
         {tall ? (
           <View style={{ flex: 1 }}>{children}</View>
         ) : (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <FieldScroller ref={scrollRef} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FieldScroller>
         )}
         {footer ? <PinnedBar>{footer}</PinnedBar> : <View style={{ height: insets.bottom }} />}
       </Animated.View>

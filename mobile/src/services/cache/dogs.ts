@@ -5,6 +5,7 @@ import type { QueryFilters } from '@tanstack/react-query';
 import { isRefusal } from '@/domain/failures';
 import { placeNewDog, type FeedScope } from '@/domain/feed';
 import { isPaged, itemsOf, mapPages, type Pages } from '@/domain/pages';
+import { forgetDownloadedPhotos } from '@/platform/photos/downloads';
 import { fetchProfile } from '@/services/dogs';
 
 import { replies } from './client';
@@ -31,6 +32,9 @@ export function feedCardOf(dogId: string): Dog | undefined {
 
 /** Drops all that the device holds of a dog that is hidden or withdrawn. */
 export function forgetDog(dogId: string): void {
+  // Only for a dog that was shown here, since every other photo must then be downloaded again.
+  if (feedCardOf(dogId) ?? replies.getQueryData(keys.profile(dogId)))
+    forgetDownloadedPhotos().catch(console.warn);
   replaceCard(dogId, null);
   for (const query of replies.getQueryCache().findAll({ queryKey: keys.dog(dogId) }))
     query.setState({ data: undefined });
