@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
 import type { Person } from '../../support/person';
+import { phoneStorageOf } from '../../support/phoneStorage';
 import { startTestServer, type TestServer } from '../../support/server';
 import { WEB_BUILD } from './buildApp';
 
@@ -20,15 +21,6 @@ interface PhoneOptions extends BrowserContextOptions {
 
 // The browser itself logs these for a refusal or a cut connection, which tests cause on purpose.
 const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/;
-
-async function storageOf(person: Person, origin: string) {
-  const { isAnonymous } = await person.get('/account');
-  const state = { stage: 'started', session: { ...person.session, isAnonymous } };
-  const localStorage = [
-    { name: 'kapitaso.store.session', value: JSON.stringify({ state, version: 1 }) },
-  ];
-  return { cookies: [], origins: [{ origin, localStorage }] };
-}
 
 export const test = base.extend<{
   server: TestServer;
@@ -53,7 +45,7 @@ export const test = base.extend<{
         serviceWorkers: 'block',
         geolocation: { latitude: HERE.lat, longitude: HERE.lng },
         permissions: ['geolocation', 'clipboard-read', 'clipboard-write'],
-        storageState: as && (await storageOf(as, via.url)),
+        storageState: as && (await phoneStorageOf(as, via.url)),
         ...options,
       });
       contexts.push(context);
