@@ -11,6 +11,10 @@ export interface FeedScope {
   followed?: boolean;
 }
 
+export function scopeOf(filter: FeedFilter, homeCode: string | undefined): FeedScope {
+  return { all: {}, barangay: { barangay: homeCode }, followed: { followed: true } }[filter];
+}
+
 /** Puts a new dog where the server will: a missing pet first, a stray ahead of the other strays. */
 export function placeNewDog<Shown extends Dog>(
   dogs: Shown[],

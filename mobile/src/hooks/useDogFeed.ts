@@ -4,11 +4,10 @@ import { useMemo, useState } from 'react';
 
 import { feedWithPending, type FeedScope } from '@/domain/feed';
 import type { MaybePending } from '@/domain/outbox/pending';
-import { firstPages, itemsOf, paging, type Pages } from '@/domain/pages';
+import { firstPages, itemsOf, type Pages } from '@/domain/pages';
 import { replies } from '@/services/cache/client';
 import { refreshDog } from '@/services/cache/dogs';
-import { keys } from '@/services/cache/keys';
-import { fetchFeed } from '@/services/dogs';
+import { feedQuery } from '@/services/cache/feed';
 import { WHOLE_COUNTRY, type Interest } from '@/services/live';
 import { wasPostedHere } from '@/services/outbox/sender';
 import { useOutboxItems } from '@/stores/outbox';
@@ -32,13 +31,11 @@ function interestIn({ barangay, followed }: FeedScope, dogs: Dog[]): Interest {
 /** `isAtTop` says whether the cards may be reordered without asking. */
 export function useDogFeed(scope: FeedScope, isAtTop: () => boolean): DogFeed {
   const signedIn = useIsSignedIn();
-  const queryKey = [...keys.feed, scope];
+  const { queryKey } = feedQuery(scope);
   const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => fetchFeed(scope, pageParam),
+    ...feedQuery(scope),
     enabled: signedIn || !scope.followed,
     staleTime: 0,
-    ...paging,
   });
   const outbox = useOutboxItems();
   const dogs = useMemo(

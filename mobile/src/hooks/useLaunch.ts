@@ -8,9 +8,12 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { fonts } from '@/design/tokens';
+import { scopeOf } from '@/domain/feed';
 import { replies, restoreReplies } from '@/services/cache/client';
+import { feedQuery } from '@/services/cache/feed';
 import { recoverCameraPhoto } from '@/services/devicePhotos';
 import { deviceStoresLoaded } from '@/stores/deviceStore';
+import { usePreferences } from '@/stores/preferences';
 import '@/stores/searchSteps';
 
 import { followLanguage } from './useLanguage';
@@ -24,6 +27,10 @@ async function prepare(): Promise<void> {
   }).catch(console.warn);
   // A browser redraws its text when a font arrives; a phone must have it first.
   await Promise.all([deviceStoresLoaded(), restoreReplies(), Platform.OS !== 'web' && fontsLoaded]);
+  // The first cards travel while the navigator is drawn, or while a newcomer reads Start.
+  const { feedFilter, home } = usePreferences.getState();
+  if (feedFilter !== 'followed')
+    void replies.prefetchInfiniteQuery(feedQuery(scopeOf(feedFilter, home?.code)));
   followLanguage();
   await recoverCameraPhoto().catch(console.warn);
 }

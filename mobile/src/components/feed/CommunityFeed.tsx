@@ -7,7 +7,7 @@ import { Fact } from '@/components/ui/Fact';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { Row } from '@/components/ui/Stack';
 import { space } from '@/design/tokens';
-import { FEED_FILTERS, type FeedFilter, type FeedScope } from '@/domain/feed';
+import { FEED_FILTERS, scopeOf, type FeedFilter } from '@/domain/feed';
 import { placeName } from '@/i18n/placeWords';
 import { prefer, usePreferences } from '@/stores/preferences';
 
@@ -19,11 +19,7 @@ export function CommunityFeed(): ReactElement {
   const home = usePreferences((preferences) => preferences.home);
   const [askingHome, setAskingHome] = useState(false);
   const homeCode = home?.code;
-  const scope = useMemo(
-    (): FeedScope =>
-      ({ all: {}, barangay: { barangay: homeCode }, followed: { followed: true } })[filter],
-    [filter, homeCode],
-  );
+  const scope = useMemo(() => scopeOf(filter, homeCode), [filter, homeCode]);
 
   const choose = (feedFilter: FeedFilter): void =>
     feedFilter === 'barangay' && !home ? setAskingHome(true) : prefer({ feedFilter });
