@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { deferred } from '@/components/deferred/deferred';
@@ -6,5 +6,6 @@ import { deferred } from '@/components/deferred/deferred';
 const TagForm = deferred('TagForm');
 
 export default function TagRoute(): ReactElement {
-  return <TagForm onDone={(dogId) => router.replace(`/dogs/${dogId}`)} />;
+  const { mend } = useLocalSearchParams<{ mend?: string }>();
+  return <TagForm key={mend} mend={mend} onDone={(dogId) => router.replace(`/dogs/${dogId}`)} />;
 }

@@ -81,6 +81,11 @@ test('a neighbour’s note raises a pill, and reorders the feed only when that i
 
   await button(page, 'New activity').click();
   await expectFirstCard(page, /Tagpi.*Limping.*Injured/);
+
+  await neighbour.log(dog, 'feeding');
+  await expect(button(page, 'New activity')).toBeVisible();
+  await page.getByRole('radio', { name: 'Followed' }).click();
+  await expect(button(page, 'New activity')).toBeHidden();
 });
 
 test('the language follows the phone and can be switched, and an unknown link is friendly', async ({

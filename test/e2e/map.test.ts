@@ -160,3 +160,16 @@ test('with no socket, the map refreshes every 30 seconds', async ({ openPhone, s
   await page.clock.fastForward(30_000);
   await expect(pin(page, 'Tagpi')).toBeVisible();
 });
+
+test('a newcomer who came by a shared link goes through Start to the dog on the map', async ({
+  openPhone,
+  server,
+}) => {
+  const pet = await (await Person.signedIn(server)).reportMissing(HERE);
+  const page = await openPhone({ at: `/dogs/${pet.id}` });
+  await button(page, 'Big map').click();
+  await expect(button(page, 'Start')).toBeVisible();
+  await page.reload();
+  await button(page, 'Start').click();
+  await expect(button(page, 'Close the preview')).toBeVisible();
+});

@@ -147,6 +147,13 @@ test('a refused tag shows why, and can be mended with nothing lost', async ({
   await page.getByRole('textbox', { name: 'Note' }).fill('Sleeps by the chapel');
   await button(page, 'Tag this dog').click();
 
+  await expect(page.getByRole('heading', { name: 'This wasn’t posted' })).toBeVisible();
+  await expect(button(page, 'Edit and resend')).toBeVisible();
+  await inspect(page, 'profile-refused');
+  await button(page, 'Back').click();
+  await button(page, 'Tag a dog').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Another dog, half tagged');
+
   await button(page, '1 post needs your attention').click();
   await expectFirstCard(page, /Sleeps by the chapel.*That name isn’t allowed/);
   await inspect(page, 'outbox-refused');
@@ -156,11 +163,15 @@ test('a refused tag shows why, and can be mended with nothing lost', async ({
     .toBe('Gago\nSleeps by the chapel');
 
   await button(page, 'Edit and resend').click();
+  await inspect(page, 'tag-mending');
   await page.getByRole('textbox', { name: 'Name' }).fill('Bantay');
   await button(page, 'Tag this dog').click();
   await expect
     .poll(() => tagger.list('/dogs'))
     .toMatchObject([{ name: 'Bantay', latestNote: 'Sleeps by the chapel' }]);
+  await page.goto(`${server.url}/app/tag`);
+  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Another dog, half tagged');
+  await expect(text(page, /needs your attention/)).toBeHidden();
 });
 
 test('the sixth anonymous tag of a day says why it waits, and goes the next day', async ({

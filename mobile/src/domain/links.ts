@@ -8,3 +8,13 @@ export function routeForLink(link: string): string {
     .replace(/^\/app(\/|$|(?=[?#]))/, '/')
     .replace(/^\/d\/([^/?#]+).*/, '/dogs/$1');
 }
+
+/** An id in a link is whatever its writer typed. */
+export const isRecordId = (text: string): boolean =>
+  /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(text);
+
+const TAB_LINK = /^\/(map(\?dog=[\w-]+)?|pets|alaala)$/;
+
+/** Whether Start should lead on to a link, in place of the feed. */
+export const isTabLink = (link: unknown): link is string =>
+  typeof link === 'string' && TAB_LINK.test(link);

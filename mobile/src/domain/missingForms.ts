@@ -1,9 +1,8 @@
 import { newActivitySchema } from '@kapitaso/contract/activity';
 import { maskContacts } from '@kapitaso/contract/contactMask';
-import { newMissingPetSchema, type NewMissingPet, type Profile } from '@kapitaso/contract/dogs';
+import { newMissingPetSchema, type Profile } from '@kapitaso/contract/dogs';
 import { instantField, requiredText } from '@kapitaso/contract/fields';
 import { MINUTE_MS, TEXT_LIMITS } from '@kapitaso/contract/limits';
-import type { Barangay } from '@kapitaso/contract/places';
 import { z } from 'zod';
 
 import { formProblem, photosField, placeField, requiredPhotosField } from './formFields';
@@ -52,10 +51,6 @@ export function draftFromPet(pet: PrivatePet): MissingDraft {
     place: null,
     lastSeenAt: NOW,
   };
-}
-
-export function draftFromRefused(body: NewMissingPet, barangay: Barangay): MissingDraft {
-  return { ...body, place: { lat: body.lat, lng: body.lng, barangay } };
 }
 
 /** The owner corrects their own pin and time, which start the trail, and not a sighting's. */

@@ -16,15 +16,21 @@ export function itemsOf<Item>(data: Pages<Item> | undefined, idOf: (item: Item) 
 }
 
 export function mapPages<Item>(
-  data: Pages<Item> | undefined,
+  data: Pages<Item>,
   change: (items: Item[], pageIndex: number) => Item[],
-): Pages<Item> | undefined {
-  return (
-    data && {
-      ...data,
-      pages: data.pages.map((page, index) => ({ ...page, items: change(page.items, index) })),
-    }
-  );
+): Pages<Item> {
+  return {
+    ...data,
+    pages: data.pages.map((page, index) => ({ ...page, items: change(page.items, index) })),
+  };
+}
+
+/** For `mapPages`: puts a record at the head of a list, unless it is there already. */
+export function leadWith<Item extends { id: string }>(
+  added: Item,
+): (items: Item[], pageIndex: number) => Item[] {
+  return (items, pageIndex) =>
+    pageIndex > 0 || items.some(({ id }) => id === added.id) ? items : [added, ...items];
 }
 
 export function firstPages<Data>(data: InfiniteData<Data>, count: number): InfiniteData<Data> {

@@ -10,3 +10,11 @@ export interface Place extends Point {
 export function pinOf({ lat, lng, barangay }: Place): Pin {
   return { lat, lng, barangayCode: barangay.code };
 }
+
+/** A post's body as its form holds it. */
+export function withPlace<Body extends Point>(
+  body: Body,
+  barangay: Barangay,
+): Body & { place: Place } {
+  return { ...body, place: { lat: body.lat, lng: body.lng, barangay } };
+}

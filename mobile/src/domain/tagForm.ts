@@ -3,8 +3,6 @@ import type { z } from 'zod';
 
 import { placeField, requiredPhotosField } from './formFields';
 
-export const TAG_DRAFT = 'tag';
-
 export const tagFormSchema = newStraySchema
   .pick({
     name: true,

@@ -16,6 +16,9 @@ export const FILTER_TYPES: Record<TimelineFilter, ActivityType[] | undefined> = 
   sightings: ['sighting'],
 };
 
+export const passesFilter = ({ type }: Entry, filter: TimelineFilter): boolean =>
+  FILTER_TYPES[filter]?.includes(type) ?? true;
+
 export interface FeedingRun {
   kind: 'run';
   key: string;

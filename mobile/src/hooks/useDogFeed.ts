@@ -4,8 +4,8 @@ import { useMemo, useState } from 'react';
 
 import { feedWithPending, type FeedScope } from '@/domain/feed';
 import type { MaybePending } from '@/domain/outbox/pending';
-import { firstPages, itemsOf, type Pages } from '@/domain/pages';
-import { replies } from '@/services/cache/client';
+import { itemsOf } from '@/domain/pages';
+import { refetchFromTop } from '@/services/cache/amend';
 import { refreshDog } from '@/services/cache/dogs';
 import { feedQuery } from '@/services/cache/feed';
 import { WHOLE_COUNTRY, type Interest } from '@/services/live';
@@ -49,11 +49,16 @@ export function useDogFeed(scope: FeedScope, isAtTop: () => boolean): DogFeed {
   );
   const [hasNews, setHasNews] = useState(false);
 
-  async function refresh(): Promise<void> {
+  // Another filter's list is fetched afresh, so it has no news yet.
+  const [newsScope, setNewsScope] = useState(scope);
+  if (newsScope !== scope) {
+    setNewsScope(scope);
     setHasNews(false);
-    // A refetch would otherwise load every page that was ever scrolled to.
-    replies.setQueryData<Pages<Dog>>(queryKey, (feed) => feed && firstPages(feed, 1));
-    await replies.refetchQueries({ queryKey, exact: true });
+  }
+
+  function refresh(): Promise<void> {
+    setHasNews(false);
+    return refetchFromTop(queryKey);
   }
 
   useLiveEvents(interestIn(scope, dogs), (event) => {

@@ -1,4 +1,4 @@
-import type { NewActivity } from '@kapitaso/contract/activity';
+import type { Activity, NewActivity } from '@kapitaso/contract/activity';
 import type { Dog } from '@kapitaso/contract/dogs';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +8,8 @@ import type { Entry } from '@/domain/timeline';
 import { newId } from '@/platform/ids';
 import { editNote } from '@/services/activity';
 import { refreshDog } from '@/services/cache/dogs';
-import { post } from '@/services/outbox/sender';
-import { discardFromOutbox } from '@/stores/outbox';
+import { rememberEdit } from '@/services/cache/entries';
+import { retractEntry } from '@/services/outbox/takeBack';
 
 import { postWithThanks } from './posting';
 
@@ -26,11 +26,7 @@ export function useEntryActions(dog: Pick<Dog, 'id' | 'name'>): EntryActions {
   const { t } = useTranslation();
   const about = { dogId: dog.id, dogName: dog.name };
 
-  function retract(activityId: string): void {
-    discardFromOutbox(activityId);
-    // Sent even for an entry that looks unsent: it may be on its way, or its reply lost.
-    post({ ...about, kind: 'retraction', body: { clientId: newId(), activityId } });
-  }
+  const retract = (activityId: string): void => retractEntry(activityId, about);
 
   function log({ place, ...entry }: NewEntry): void {
     const body = {
@@ -51,9 +47,15 @@ export function useEntryActions(dog: Pick<Dog, 'id' | 'name'>): EntryActions {
   return { log, retract };
 }
 
-export function useNoteEdit({ id, dogId }: Entry): UseMutationResult<void, Error, string | null> {
+export function useNoteEdit({
+  id,
+  dogId,
+}: Entry): UseMutationResult<Activity, Error, string | null> {
   return useMutation({
     mutationFn: (note) => editNote(id, note),
-    onSuccess: () => refreshDog(dogId),
+    onSuccess: (edited) => {
+      rememberEdit(edited);
+      void refreshDog(dogId);
+    },
   });
 }

@@ -10,13 +10,14 @@ import { useEffect, useState } from 'react';
 
 import { firstPages, itemsOf, paging, type Pages } from '@/domain/pages';
 import { replies } from '@/services/cache/client';
+import { keys } from '@/services/cache/keys';
 import { fetchInbox, markInboxRead } from '@/services/inbox';
 import { useIsOnline } from '@/stores/connection';
 import { useHasSession } from '@/stores/session';
 
 type InboxQuery = UseInfiniteQueryResult<InfiniteData<InboxPage>>;
 
-const queryKey = ['inbox'];
+const queryKey = keys.inbox;
 
 function useInboxQuery(staleTime: number): InboxQuery {
   return useInfiniteQuery({

@@ -4,7 +4,8 @@ import { router, useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { memorialId, nameMatches, type MemorialScope } from '@/domain/memorials';
-import { firstPages, itemsOf, paging, type Pages } from '@/domain/pages';
+import { itemsOf, paging } from '@/domain/pages';
+import { refetchFromTop } from '@/services/cache/amend';
 import { replies } from '@/services/cache/client';
 import { refreshDog } from '@/services/cache/dogs';
 import { keys } from '@/services/cache/keys';
@@ -15,7 +16,6 @@ import { fetchMemorials } from '@/services/memorials';
 import { useCoalesced } from './useCoalesced';
 import { useLiveEvents } from './useLiveEvents';
 
-const LISTS_KEY = [...keys.dogLists, 'memorials'];
 const TYPING_PAUSE_MS = 250;
 const EVENT_BURST_MS = 1000;
 const NEAR_TOP = 300;
@@ -27,7 +27,7 @@ export interface MemorialList {
 
 export function useMemorialList(scope: MemorialScope): MemorialList {
   const query = useInfiniteQuery({
-    queryKey: [...LISTS_KEY, scope],
+    queryKey: [...keys.memorialLists, scope],
     queryFn: ({ pageParam }) => fetchMemorials(scope, pageParam),
     // Coming back into view refetches it, for no events are heard behind another screen.
     subscribed: useIsFocused(),
@@ -64,13 +64,10 @@ export function useLiveMemorials(barangay: string | undefined, shown: Memorial[]
   const atTop = useRef(true);
   const behind = useRef(false);
 
-  function refresh(): Promise<void> {
+  async function refresh(): Promise<void> {
     behind.current = false;
-    replies.setQueryData<Pages<Memorial>>(
-      [...LISTS_KEY, { barangay }],
-      (list) => list && firstPages(list, 1),
-    );
-    return replies.invalidateQueries({ queryKey: LISTS_KEY });
+    const open = replies.getQueriesData({ queryKey: keys.memorialLists, type: 'active' });
+    await Promise.all(open.map(([queryKey]) => refetchFromTop(queryKey)));
   }
 
   useLiveEvents(barangay ? { barangay } : { bbox: WHOLE_COUNTRY }, (event) => {

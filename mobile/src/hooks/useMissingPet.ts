@@ -12,7 +12,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { MaybePending } from '@/domain/outbox/pending';
 import { confirmByTouch } from '@/platform/haptics';
-import { newId } from '@/platform/ids';
 import { openOutside } from '@/platform/links';
 import { showToast } from '@/platform/toast';
 import { amendProfile, forgetDog, refreshDog } from '@/services/cache/dogs';
@@ -24,9 +23,8 @@ import {
   markFound,
   withdrawReport,
 } from '@/services/missingPets';
-import { post } from '@/services/outbox/sender';
-import { discardFromOutbox } from '@/stores/outbox';
-import { updatePet, useOwnPets } from '@/stores/private/pets';
+import { withdrawUnsentReport } from '@/services/outbox/takeBack';
+import { petOfReport, updatePet } from '@/stores/private/pets';
 
 import { useLanguage } from './useLanguage';
 import { usePublicUrl } from './useServerInfo';
@@ -66,15 +64,12 @@ export function useMarkFound(dogId: string, onDone: () => void): Action {
 export function useWithdrawal(report: MaybePending<Dog>, onDone: () => void): Action {
   const { t } = useTranslation();
   const { id: dogId, name: dogName } = report;
-  const pet = useOwnPets().find(({ publicDogId }) => publicDogId === dogId);
+
   return useMutation({
-    mutationFn: async () => {
-      if (!report.pending) return withdrawReport(dogId);
-      discardFromOutbox(dogId);
-      // A report that looks unsent may be on its way, or its reply lost.
-      post({ kind: 'withdrawal', dogId, dogName, body: { clientId: newId() } });
-    },
+    mutationFn: async () =>
+      report.pending ? withdrawUnsentReport({ dogId, dogName }) : withdrawReport(dogId),
     onSuccess: () => {
+      const pet = petOfReport(dogId);
       if (pet) updatePet(pet.id, { publicDogId: null });
       onDone();
       forgetDog(dogId);

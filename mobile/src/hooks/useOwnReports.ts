@@ -7,7 +7,7 @@ import type { PrivatePet } from '@/domain/pets';
 import { profileQuery } from '@/services/cache/dogs';
 import { keys } from '@/services/cache/keys';
 import { fetchOwnReports } from '@/services/missingPets';
-import { useOutboxStore } from '@/stores/outbox';
+import { useOutboxStore, useRefusedDog } from '@/stores/outbox';
 import { useOwnPet } from '@/stores/private/pets';
 import { useIsSignedIn } from '@/stores/session';
 
@@ -44,6 +44,6 @@ export function useRefusedReport(petId: string): UnsentReport | undefined {
 
 /** The pet on this phone whose form can mend this report, if the server has refused it. */
 export function usePetOfRefusedReport(reportId: string): PrivatePet | undefined {
-  const body = useOutboxStore(({ refused }) => refused.find(({ id }) => id === reportId)?.body);
+  const body = useRefusedDog(reportId)?.body;
   return useOwnPet(body && 'ownerPetId' in body ? body.ownerPetId : undefined);
 }

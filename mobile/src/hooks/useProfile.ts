@@ -1,13 +1,14 @@
 import type { Profile } from '@kapitaso/contract/dogs';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { isRefusal } from '@/domain/failures';
+import { isRecordId } from '@/domain/links';
 import type { OutboxItemOf } from '@/domain/outbox/items';
 import { dogWithPending, pendingProfile, type MaybePending } from '@/domain/outbox/pending';
-import { catchUpOnDog, profileQuery } from '@/services/cache/dogs';
-import { useOutboxItems, useOutboxStore } from '@/stores/outbox';
+import { catchUpOnDog, loseSightOf, profileQuery, regainSightOf } from '@/services/cache/dogs';
+import { useOutboxItems, useOutboxStore, useRefusedDog } from '@/stores/outbox';
 
 import { useCoalesced } from './useCoalesced';
 import { useLiveEvents } from './useLiveEvents';
@@ -23,6 +24,7 @@ export function useUnsentDog(dogId: string): OutboxItemOf<'dog'> | undefined {
 
 interface ProfileState {
   dog: MaybePending<Profile> | undefined;
+  refused: OutboxItemOf<'dog'> | undefined;
   /** Hidden, withdrawn, or never there. */
   gone: boolean;
   query: UseQueryResult<Profile>;
@@ -33,7 +35,8 @@ export function useProfile(wantedId: string | null): ProfileState {
   const dogId = wantedId ?? '';
   const outbox = useOutboxItems();
   const unsent = useUnsentDog(dogId);
-  const isOnServer = wantedId !== null && !unsent;
+  const refused = useRefusedDog(dogId);
+  const isOnServer = wantedId !== null && !unsent && !refused;
   // Coming back into view refetches it, for no events are heard behind another screen.
   const focused = useIsFocused();
   const query = useQuery({
@@ -41,8 +44,15 @@ export function useProfile(wantedId: string | null): ProfileState {
     enabled: isOnServer && focused,
   });
 
+  useEffect(() => {
+    if (!isOnServer || !focused) return;
+    regainSightOf(dogId);
+    return () => loseSightOf(dogId);
+  }, [dogId, isOnServer, focused]);
+
   const soon = useCoalesced(EVENT_BURST_MS);
-  useLiveEvents({ dogIds: query.data ? [query.data.id] : [] }, (event) => {
+  // From the start, and not from the first reply: a change in between would go unheard.
+  useLiveEvents({ dogIds: isRecordId(dogId) ? [dogId] : [] }, (event) => {
     if (isOnServer && (event.type === 'reconnected' || event.dogId === dogId))
       soon(() => catchUpOnDog(dogId));
   });
@@ -54,6 +64,7 @@ export function useProfile(wantedId: string | null): ProfileState {
 
   return {
     dog,
+    refused,
     gone: isRefusal(query.error, 'notFound') || isRefusal(query.error, 'invalid'),
     query,
   };

@@ -1,9 +1,5 @@
 import { useEffect } from 'react';
 
-import type { OutboxItem } from '@/domain/outbox/items';
-import { objectionIn, type Verdict } from '@/domain/outbox/verdict';
-import { refusalText } from '@/i18n/errorText';
-import { showToast } from '@/platform/toast';
 import { forgetReplies, replies } from '@/services/cache/client';
 import { keepLive } from '@/services/live';
 import { keepOutboxMoving, onVerdict } from '@/services/outbox/sender';
@@ -11,11 +7,7 @@ import { watchReachability } from '@/services/reachability';
 import { onBackOnline } from '@/stores/connection';
 import { isSignedIn, useSessionStore } from '@/stores/session';
 
-function announceObjection(item: OutboxItem, verdict: Verdict): void {
-  const objection = objectionIn(verdict);
-  if (objection && objection.code !== item.objection?.code)
-    showToast({ message: refusalText(objection), tone: 'missing' });
-}
+import { announceVerdict } from './verdictNews';
 
 /** Keeps the device and the server in step for as long as the app runs. */
 export function useServerSync(): void {
@@ -23,7 +15,7 @@ export function useServerSync(): void {
     const stops = [
       watchReachability(),
       keepLive(),
-      onVerdict(announceObjection),
+      onVerdict(announceVerdict),
       keepOutboxMoving(),
       onBackOnline(() =>
         replies.refetchQueries({

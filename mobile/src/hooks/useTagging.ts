@@ -1,27 +1,62 @@
-import type { NearbyDog } from '@kapitaso/contract/dogs';
+import type { Dog, NearbyDog } from '@kapitaso/contract/dogs';
 import type { CoatColour } from '@kapitaso/contract/vocabulary';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 
-import { pinOf, type Place } from '@/domain/place';
-import type { Tag } from '@/domain/tagForm';
+import type { Objection } from '@/domain/outbox/items';
+import { pinOf, withPlace, type Place } from '@/domain/place';
+import { BLANK_TAG, tagFormSchema, type Tag, type TagDraft } from '@/domain/tagForm';
+import { i18n } from '@/i18n/setup';
 import { newId } from '@/platform/ids';
 import { keys } from '@/services/cache/keys';
 import { fetchNearbyDogs } from '@/services/dogs';
+import { carryOver } from '@/services/outbox/sender';
+import { useRefusedDog } from '@/stores/outbox';
 
 import { postWithThanks } from './posting';
+import { useDraftForm, type DraftForm } from './useDraftForm';
 
-/** Gives a function that tags a stray and returns its id, with or without a signal. */
-export function useTagStray(): (tag: Tag) => string {
-  const { t } = useTranslation();
-  return ({ place, ...details }) => {
-    const dogId = newId();
-    const body = { ...details, ...pinOf(place), clientId: dogId, at: new Date().toISOString() };
-    postWithThanks(
-      { kind: 'dog', dogId, dogName: body.name ?? null, body, barangay: place.barangay },
-      { message: t('tagging.tagged') },
-    );
-    return dogId;
+/** The dog that a tag ended up on: a new one, or one that was already known. */
+export type Tagged = Pick<Dog, 'id' | 'name'>;
+
+/** Tags a stray, with or without a signal. */
+function tagStray({ place, ...details }: Tag, id: string): Tagged {
+  const name = details.name ?? null;
+  const body = { ...details, ...pinOf(place), clientId: id, at: new Date().toISOString() };
+  postWithThanks(
+    { kind: 'dog', dogId: id, dogName: name, body, barangay: place.barangay },
+    { message: i18n.t('tagging.tagged') },
+  );
+  return { id, name };
+}
+
+interface TagFormState extends DraftForm<TagDraft, Tag> {
+  draftKey: string;
+  /** Why the tag being mended was refused. */
+  objection: Objection | null;
+  post: (tag: Tag) => Tagged;
+  settle: (dog: Tagged) => void;
+}
+
+/** A refused tag is mended in a draft of its own, which leaves a tag in progress as it is. */
+export function useTagForm(refusedId: string | undefined): TagFormState {
+  const [refused] = useState(useRefusedDog(refusedId));
+  const draftKey = refused ? `tag:${refused.id}` : 'tag';
+  const form = useDraftForm(
+    draftKey,
+    tagFormSchema,
+    refused ? { ...BLANK_TAG, ...withPlace(refused.body, refused.barangay) } : BLANK_TAG,
+  );
+  return {
+    ...form,
+    draftKey,
+    objection: refused?.objection ?? null,
+    // The server kept nothing of a refused tag, so its id, and any open screen of it, still serve.
+    post: (tag) => tagStray(tag, refused?.id ?? newId()),
+    settle: ({ id, name }) => {
+      form.discardDraft();
+      if (refused) carryOver(refused.id, { dogId: id, dogName: name });
+    },
   };
 }
 

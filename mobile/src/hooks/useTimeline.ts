@@ -5,6 +5,7 @@ import { entriesWithPending } from '@/domain/outbox/pending';
 import { itemsOf, paging } from '@/domain/pages';
 import {
   FILTER_TYPES,
+  passesFilter,
   toTimeline,
   type FeedingRun,
   type TimelineFilter,
@@ -25,10 +26,9 @@ interface Timeline {
 }
 
 export function useTimeline(dogId: string, filter: TimelineFilter): Timeline {
-  const types = FILTER_TYPES[filter];
   const query = useInfiniteQuery({
     queryKey: keys.activity(dogId, filter),
-    queryFn: ({ pageParam }) => fetchActivity(dogId, types, pageParam),
+    queryFn: ({ pageParam }) => fetchActivity(dogId, FILTER_TYPES[filter], pageParam),
     enabled: !useUnsentDog(dogId),
     ...paging,
   });
@@ -42,10 +42,10 @@ export function useTimeline(dogId: string, filter: TimelineFilter): Timeline {
       outbox,
     );
     return toTimeline(
-      entries.filter(({ type }) => types?.includes(type) ?? true),
+      entries.filter((entry) => passesFilter(entry, filter)),
       unfolded,
     );
-  }, [dogId, query.data, outbox, types, unfolded]);
+  }, [dogId, query.data, outbox, filter, unfolded]);
 
   return {
     rows,

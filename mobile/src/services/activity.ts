@@ -14,7 +14,7 @@ export const fetchActivity = (
 export const createActivity = (dogId: string, entry: NewActivity): Promise<Activity> =>
   write('POST', `${dogPath(dogId)}/activities`, entry);
 
-export const editNote = (activityId: string, note: string | null): Promise<void> =>
+export const editNote = (activityId: string, note: string | null): Promise<Activity> =>
   write('PATCH', `/activities/${activityId}`, { note });
 
 export const deleteActivity = (activityId: string): Promise<void> =>

@@ -1,9 +1,9 @@
 import type { Dog } from '@kapitaso/contract/dogs';
 
 import { placeNewDog } from '@/domain/feed';
-import { mapPages, type Pages } from '@/domain/pages';
 
 import { write } from './api';
+import { amendLists } from './cache/amend';
 import { replies } from './cache/client';
 import { amendProfile } from './cache/dogs';
 import { keys } from './cache/keys';
@@ -16,11 +16,9 @@ export async function setFollowing(dog: Dog, following: boolean): Promise<void> 
   await write(following ? 'PUT' : 'DELETE', `${dogPath(dog.id)}/follow`);
   amendProfile(dog.id, { following });
   await replies.cancelQueries(FOLLOWED_FEED);
-  replies.setQueriesData<Pages<Dog>>(FOLLOWED_FEED, (feed) =>
-    mapPages(feed, (dogs, page) => {
-      const others = dogs.filter(({ id }) => id !== dog.id);
-      return following && page === 0 ? placeNewDog(others, dog, {}) : others;
-    }),
-  );
+  amendLists<Dog>(FOLLOWED_FEED.queryKey, (dogs, page) => {
+    const others = dogs.filter(({ id }) => id !== dog.id);
+    return following && page === 0 ? placeNewDog(others, dog, {}) : others;
+  });
   void replies.invalidateQueries(FOLLOWED_FEED);
 }

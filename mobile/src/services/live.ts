@@ -1,5 +1,5 @@
 import type { Bbox } from '@kapitaso/contract/geo';
-import { MOST_WATCHED_DOGS } from '@kapitaso/contract/limits';
+import { MOST_WATCHED_DOGS, SECOND_MS } from '@kapitaso/contract/limits';
 import type {
   AlertEvent,
   DogEvent,
@@ -25,23 +25,37 @@ interface Watcher {
   listener: (event: LiveEvent) => void;
 }
 
+/** A socket that took longer to open may have missed what happened since the screens were fetched. */
+const PROMPT_OPENING_MS = 3 * SECOND_MS;
+
 const watchers = new Set<Watcher>();
 let socket: WebSocket | null = null;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let failures = 0;
 let missedEvents = false;
+let lastSubscription = '';
 
-function subscribe(): void {
+function sendSubscription(): void {
   if (socket?.readyState !== WebSocket.OPEN) return;
   const interests = [...watchers].map(({ interest }) => interest).reverse();
   const subscription: Subscription = {
     type: 'subscribe',
-    dogIds: interests.flatMap(({ dogIds }) => dogIds ?? []).slice(0, MOST_WATCHED_DOGS),
+    dogIds: [...new Set(interests.flatMap(({ dogIds }) => dogIds ?? []))].slice(
+      0,
+      MOST_WATCHED_DOGS,
+    ),
     bbox: interests.find(({ bbox }) => bbox)?.bbox,
     barangay: interests.find(({ barangay }) => barangay)?.barangay,
     token: currentToken(),
   };
-  socket.send(JSON.stringify(subscription));
+  const message = JSON.stringify(subscription);
+  if (message !== lastSubscription) socket.send(message);
+  lastSubscription = message;
+}
+
+/** A screen that swaps one interest for another sends one message, and so is never deaf between. */
+function subscribe(): void {
+  void Promise.resolve().then(sendSubscription);
 }
 
 function receive(message: SocketMessage): void {
@@ -66,7 +80,12 @@ function disconnect(): void {
 function connect(): void {
   disconnect();
   socket = new WebSocket(`${API_URL.replace(/^http/, 'ws')}/ws`);
-  socket.onopen = subscribe;
+  lastSubscription = '';
+  const lateAt = Date.now() + PROMPT_OPENING_MS;
+  socket.onopen = () => {
+    missedEvents ||= Date.now() > lateAt;
+    sendSubscription();
+  };
   socket.onmessage = ({ data }: MessageEvent<string>) => receive(JSON.parse(data) as SocketMessage);
   socket.onclose = () => {
     retryTimer = setTimeout(connect, backoffMs(failures++));

@@ -12,7 +12,7 @@ import { write } from './api';
 const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 
 export function photoUrl(key: string, size?: PhotoSize): string {
-  return `${API_URL}/media/${key}${size ? `?size=${size}` : ''}`;
+  return `${API_URL}/media/${encodeURIComponent(key)}${size ? `?size=${size}` : ''}`;
 }
 
 /** Sends a device photo, and gives the server's key for it. */

@@ -1,8 +1,9 @@
 import {
-  hurried,
+  canBeHurried,
   swapPhotos,
   toOutboxItem,
   type OutboxItem,
+  type OutboxItemOf,
   type Write,
 } from '@/domain/outbox/items';
 import type { Verdict } from '@/domain/outbox/verdict';
@@ -24,6 +25,13 @@ export const useOutboxStore = createDeviceStore<OutboxState>({
 
 export const useOutboxItems = (): OutboxItem[] => useOutboxStore(({ items }) => items);
 
+/** A dog's own tag or report, if the server has refused it. */
+export function useRefusedDog(dogId: string | undefined): OutboxItemOf<'dog'> | undefined {
+  return useOutboxStore(({ refused }) =>
+    refused.filter((item) => item.kind === 'dog').find(({ id }) => id === dogId),
+  );
+}
+
 function changeItem(id: string, change: (item: OutboxItem) => OutboxItem): void {
   useOutboxStore.setState(({ items }) => ({
     items: items.map((item) => (item.id === id ? change(item) : item)),
@@ -40,7 +48,7 @@ export function recordVerdict(item: OutboxItem, verdict: Verdict): void {
   useOutboxStore.setState(({ items, refused }) => ({
     items: items.filter(({ id }) => id !== item.id),
     refused:
-      verdict.outcome === 'refused'
+      verdict.outcome === 'refused' && items.some(({ id }) => id === item.id)
         ? [...refused, { ...item, objection: verdict.objection }]
         : refused,
   }));
@@ -54,6 +62,21 @@ export function discardFromOutbox(itemId: string): void {
   }));
 }
 
+/** Drops a refused dog that has been posted again. What waited behind it follows its successor. */
+export function supersedeRefused(
+  refusedId: string,
+  successor: Pick<Write, 'dogId' | 'dogName'>,
+): void {
+  const follows = ({ kind, dogId }: OutboxItem): boolean => kind !== 'dog' && dogId === refusedId;
+  useOutboxStore.setState(({ items, refused }) => ({
+    items: [
+      ...items.filter((item) => !follows(item)),
+      ...items.filter(follows).map((item) => ({ ...item, ...successor })),
+    ],
+    refused: refused.filter(({ id }) => id !== refusedId),
+  }));
+}
+
 export function replaceOutboxPhoto(itemId: string, refusedPhoto: string, photo: string): void {
   changeItem(itemId, (item) => ({
     ...swapPhotos(item, { [refusedPhoto]: photo }),
@@ -61,6 +84,13 @@ export function replaceOutboxPhoto(itemId: string, refusedPhoto: string, photo: 
   }));
 }
 
-export function hurryOutbox(): void {
-  useOutboxStore.setState(({ items }) => ({ items: items.map(hurried) }));
+/** Ends the wait of the items that are `worthTrying`. */
+export function hurryOutbox(worthTrying: (item: OutboxItem) => boolean = () => true): void {
+  const { items } = useOutboxStore.getState();
+  const hurried = new Set(items.filter(canBeHurried).filter(worthTrying));
+  // A browser tab that has just woken must not write its old list over another tab's for nothing.
+  if (hurried.size === 0) return;
+  useOutboxStore.setState({
+    items: items.map((item) => (hurried.has(item) ? { ...item, dueAt: 0 } : item)),
+  });
 }

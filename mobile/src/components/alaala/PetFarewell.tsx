@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useReportFate } from '@/components/missing/owner/useReportFate';
 import { Notice } from '@/components/ui/Notice';
 import type { PrivatePet } from '@/domain/pets';
-import { updatePet } from '@/stores/private/pets';
+import { markPassedAway } from '@/stores/private/pets';
 
 import { FarewellForm } from './FarewellForm';
 import { ReturnTo } from './ReturnTo';
@@ -20,7 +20,7 @@ export function PetFarewell({ pet }: { pet: PrivatePet }): ReactElement {
       backTo={`/pets/${id}`}
       submitLabel={t('farewell.create')}
       beforeSaving={settle}
-      save={(story) => updatePet(id, { farewell: { ...story, at: new Date().toISOString() } })}
+      save={(story) => markPassedAway(id, story)}
     >
       <Notice icon="lock-closed" text={t('farewell.pet', { name })} />
       {question}

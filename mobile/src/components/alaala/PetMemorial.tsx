@@ -10,11 +10,9 @@ import { Fact } from '@/components/ui/Fact';
 import type { MenuChoice } from '@/components/ui/MenuSheet';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/design/tokens';
-import { farewellDraftKey } from '@/domain/memorials';
 import type { PetFarewell, PrivatePet } from '@/domain/pets';
 import { useLifeWords } from '@/hooks/useLifeWords';
-import { saveDraft } from '@/stores/drafts';
-import { updatePet } from '@/stores/private/pets';
+import { undoPassing, updatePet } from '@/stores/private/pets';
 
 import { Shrine } from './Shrine';
 import { ShrineFrame } from './ShrineFrame';
@@ -34,11 +32,6 @@ export function PetMemorial({ pet, farewell }: PetMemorialProps): ReactElement {
   const close = (): void => setOpen(null);
   const { id, name } = pet;
   const { at, ...told } = farewell;
-
-  function undo(): void {
-    saveDraft(farewellDraftKey(id), told);
-    updatePet(id, { farewell: null });
-  }
 
   const menu: MenuChoice[] = [
     { icon: 'pencil', title: t('pets.editTitle'), onPress: () => router.push(`/pets/${id}/edit`) },
@@ -82,7 +75,7 @@ export function PetMemorial({ pet, farewell }: PetMemorialProps): ReactElement {
         <Dialog
           title={t('alaala.undo.title')}
           body={t('alaala.undo.pet', { name })}
-          actions={[{ label: t('alaala.undo.confirm'), onPress: undo }]}
+          actions={[{ label: t('alaala.undo.confirm'), onPress: () => undoPassing(pet) }]}
           onClose={close}
         />
       )}

@@ -13,8 +13,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { corner, size } from '@/design/tokens';
 import { photosOf, typedTextOf, type OutboxItem } from '@/domain/outbox/items';
+import { useMendingRoute } from '@/hooks/useMendingRoute';
 import { useOutboxActions } from '@/hooks/useOutboxActions';
-import { usePetOfRefusedReport } from '@/hooks/useOwnReports';
 import { usePhotoIntake } from '@/hooks/usePhotoIntake';
 import { useTimeWords } from '@/hooks/useTimeWords';
 import { refusalText } from '@/i18n/errorText';
@@ -35,16 +35,14 @@ export function OutboxCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { dayAndClock } = useTimeWords();
-  const { discard, replacePhoto, reopenTag } = useOutboxActions();
+  const { discard, replacePhoto } = useOutboxActions();
   const intake = usePhotoIntake(null);
   const [discarding, setDiscarding] = useState(false);
   const { objection } = item;
   const text = typedTextOf(item);
   const refusedPhoto = objection?.photo;
   const signInHelps = objection?.code === 'signInRequired' || objection?.code === 'dailyTagLimit';
-  const refusedTag =
-    refused && item.kind === 'dog' && item.body.kind !== 'missingPet' ? item : null;
-  const refusedPet = usePetOfRefusedReport(item.id);
+  const mendAt = useMendingRoute(item.id);
 
   async function replace(old: string): Promise<void> {
     const [photo] = await intake.take('gallery', 1);
@@ -95,23 +93,12 @@ export function OutboxCard({
           onPress={() => replace(refusedPhoto)}
         />
       ) : null}
-      {refusedTag && (
+      {mendAt !== null && (
         <Button
           small
           icon="create-outline"
           label={t('outbox.editAgain')}
-          onPress={() => {
-            reopenTag(refusedTag);
-            router.replace('/tag');
-          }}
-        />
-      )}
-      {refusedPet && (
-        <Button
-          small
-          icon="create-outline"
-          label={t('outbox.editAgain')}
-          onPress={() => router.replace(`/pets/${refusedPet.id}/missing`)}
+          onPress={() => router.replace(mendAt)}
         />
       )}
       {refused && text ? (
@@ -127,9 +114,7 @@ export function OutboxCard({
         <Dialog
           title={t('outbox.discardTitle')}
           body={t('outbox.discardBody')}
-          actions={[
-            { look: 'missing', label: t('outbox.discard'), onPress: () => discard(item.id) },
-          ]}
+          actions={[{ look: 'missing', label: t('outbox.discard'), onPress: () => discard(item) }]}
           onClose={() => setDiscarding(false)}
         />
       )}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/frame/Screen';
+import { RefusedDog } from '@/components/outbox/RefusedDog';
 import { AwaitingReply } from '@/components/ui/AwaitingReply';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { MaybePending } from '@/domain/outbox/pending';
@@ -19,8 +20,14 @@ interface WithDogProps {
 export function WithDog({ title, children }: WithDogProps): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { dog, gone, query } = useProfile(id.toLowerCase());
+  const { dog, refused, gone, query } = useProfile(id.toLowerCase());
   if (dog) return children(dog);
+  if (refused?.objection)
+    return (
+      <Screen bare title={title}>
+        <RefusedDog dogId={refused.id} objection={refused.objection} />
+      </Screen>
+    );
   return (
     <Screen bare title={title}>
       {gone ? (

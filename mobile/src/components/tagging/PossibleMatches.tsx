@@ -28,7 +28,7 @@ interface PossibleMatchesProps {
   matches: NearbyDog[];
   place: Place;
   readDraft: () => TagDraft;
-  onMerged: (dogId: string) => void;
+  onMerged: (dog: NearbyDog) => void;
 }
 
 /** The duplicate check. It only ever warns: the form can be sent whatever it shows. */
@@ -78,7 +78,7 @@ export function PossibleMatches({
           dog={same}
           draft={readDraft()}
           place={place}
-          onMerged={() => onMerged(same.id)}
+          onMerged={() => onMerged(same)}
           onClose={() => setSame(null)}
         />
       )}

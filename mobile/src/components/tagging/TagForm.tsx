@@ -19,31 +19,39 @@ import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { space } from '@/design/tokens';
-import { BLANK_TAG, TAG_DRAFT, tagFormSchema } from '@/domain/tagForm';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import { usePossibleMatches, useTagStray } from '@/hooks/useTagging';
+import { BLANK_TAG } from '@/domain/tagForm';
+import { usePossibleMatches, useTagForm, type Tagged } from '@/hooks/useTagging';
+import { refusalText } from '@/i18n/errorText';
 
 import { PossibleMatches } from './PossibleMatches';
 
-export function TagForm({ onDone }: { onDone: (dogId: string) => void }): ReactElement {
+interface TagFormProps {
+  /** The id of a refused tag to start from. */
+  mend?: string;
+  onDone: (dogId: string) => void;
+}
+
+export function TagForm({ mend, onDone }: TagFormProps): ReactElement {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
-  const { control, submitOnce, getValues, reset, discardDraft } = useDraftForm(
-    TAG_DRAFT,
-    tagFormSchema,
-    BLANK_TAG,
-  );
-  const tagStray = useTagStray();
+  const form = useTagForm(mend);
+  const { control, submitOnce, getValues, reset, discardDraft, draftKey, objection } = form;
   const [place, colours] = useWatch({ control, name: ['place', 'colours'] });
   const matches = usePossibleMatches(place, colours ?? []);
   const matchesTop = useRef(0);
   const [startingOver, setStartingOver] = useState(false);
 
+  function finish(dog: Tagged): void {
+    form.settle(dog);
+    onDone(dog.id);
+  }
+
   const submit = (): Promise<unknown> =>
     submitOnce(
-      (tag) => onDone(tagStray(tag)),
+      (tag) => finish(form.post(tag)),
       // A text field brings itself into view by taking the focus; these two cannot.
       (errors) => (errors.photoKeys ?? errors.place) && scroller.current?.scrollTo({ y: 0 }),
     )();
@@ -81,10 +89,18 @@ export function TagForm({ onDone }: { onDone: (dogId: string) => void }): ReactE
         </>
       }
     >
+      {objection && (
+        <Notice
+          tone="missing"
+          icon="alert-circle"
+          title={t('outbox.refusedTitle')}
+          text={refusalText(objection)}
+        />
+      )}
       <PhotosField
         control={control}
         name="photoKeys"
-        draftKey={TAG_DRAFT}
+        draftKey={draftKey}
         most={PHOTO_LIMITS.perPost}
         hint={t('tagging.photoHint')}
       />
@@ -99,10 +115,7 @@ export function TagForm({ onDone }: { onDone: (dogId: string) => void }): ReactE
             matches={matches}
             place={place}
             readDraft={getValues}
-            onMerged={(dogId) => {
-              discardDraft();
-              onDone(dogId);
-            }}
+            onMerged={finish}
           />
         </Column>
       )}

@@ -1,6 +1,4 @@
-import { isDevicePhoto } from '@/domain/photos';
-
-import { firstInLine, photosOf, swapPhotos, type OutboxItem } from './items';
+import { firstInLine, photosToUpload, swapPhotos, type OutboxItem } from './items';
 import { judgeFailure, type Verdict } from './verdict';
 
 export interface CourierWorld {
@@ -24,8 +22,9 @@ export function createCourier(world: CourierWorld): Courier {
 
   async function send(item: OutboxItem): Promise<Verdict> {
     let { uploaded } = item;
-    for (const photo of photosOf(item).filter(isDevicePhoto)) {
-      if (uploaded[photo]) continue;
+    const isDiscarded = (): boolean => !world.items().some(({ id }) => id === item.id);
+    for (const photo of photosToUpload(item)) {
+      if (isDiscarded()) break;
       try {
         uploaded = { ...uploaded, [photo]: await world.upload(photo) };
       } catch (error) {
@@ -33,8 +32,7 @@ export function createCourier(world: CourierWorld): Courier {
       }
       world.record(item, { outcome: 'waiting', progress: { uploaded } });
     }
-    const discardedMeanwhile = !world.items().some(({ id }) => id === item.id);
-    if (discardedMeanwhile) return { outcome: 'waiting', progress: {} };
+    if (isDiscarded()) return { outcome: 'waiting', progress: {} };
     try {
       await world.deliver(swapPhotos(item, uploaded));
       return { outcome: 'sent' };

@@ -5,6 +5,8 @@ import type { NewRemembrance } from '@kapitaso/contract/memorials';
 import type { NewReport } from '@kapitaso/contract/moderation';
 import type { Barangay } from '@kapitaso/contract/places';
 
+import { isDevicePhoto } from '@/domain/photos';
+
 /** Something to tell the server about one dog. `barangay` names the pin while it is pending. */
 export type Write = { dogId: string; dogName: string | null } & (
   | { kind: 'dog'; body: NewDog; barangay: Barangay }
@@ -71,7 +73,20 @@ export function firstInLine(items: OutboxItem[]): OutboxItem[] {
   return [...byDog.values()];
 }
 
-/** Ends an item's wait, unless it is for a photo that would only be refused again. */
-export function hurried(item: OutboxItem): OutboxItem {
-  return item.objection?.photo ? item : { ...item, dueAt: 0 };
+/** What was posted on a dog whose own tag was refused waits for that tag to be mended. */
+export function withoutStranded(items: OutboxItem[], refused: OutboxItem[]): OutboxItem[] {
+  return items.filter(({ dogId }) => !refused.some(({ id }) => id === dogId));
 }
+
+export function photosToUpload(item: OutboxItem): string[] {
+  return photosOf(item).filter((photo) => isDevicePhoto(photo) && !item.uploaded[photo]);
+}
+
+/** An item that looks unsent may be on its way, or its reply lost. */
+export function mayHaveArrived(itemId: string, items: OutboxItem[]): boolean {
+  return firstInLine(items).some((item) => item.id === itemId && photosToUpload(item).length === 0);
+}
+
+/** A photo that was refused would only be refused again. */
+export const canBeHurried = ({ dueAt, objection }: OutboxItem): boolean =>
+  dueAt !== 0 && !objection?.photo;

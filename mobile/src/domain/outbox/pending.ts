@@ -110,16 +110,20 @@ export function entriesWithPending(
     .sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
 }
 
+/** A card or profile as it stands once an entry is added. Adding it again changes nothing. */
+export function dogWithEntry<Shown extends Dog>(dog: Shown, entry: Activity): Shown {
+  if (entry.withMe) return dog;
+  const isLatestFeeding =
+    entry.type === 'feeding' &&
+    (!dog.lastFedAt || Date.parse(entry.at) > Date.parse(dog.lastFedAt));
+  return {
+    ...dog,
+    lastFedAt: isLatestFeeding ? entry.at : dog.lastFedAt,
+    latestNote: entry.note ?? dog.latestNote,
+    conditions: [...new Set([...dog.conditions, ...entry.conditions])],
+  };
+}
+
 export function dogWithPending<Shown extends Dog>(dog: Shown, outbox: OutboxItem[]): Shown {
-  return entriesWithPending(dog.id, [], outbox)
-    .filter((entry) => !entry.withMe)
-    .reduceRight(
-      (shown, entry) => ({
-        ...shown,
-        lastFedAt: entry.type === 'feeding' ? entry.at : shown.lastFedAt,
-        latestNote: entry.note ?? shown.latestNote,
-        conditions: [...new Set([...shown.conditions, ...entry.conditions])],
-      }),
-      dog,
-    );
+  return entriesWithPending(dog.id, [], outbox).reduceRight(dogWithEntry, dog);
 }

@@ -60,6 +60,10 @@ export const farewell = {
     'If you know what happened, tell them through “I saw them” on the profile.',
     'Kung alam mo ang nangyari, ipaalam sa kanya gamit ang “Nakita ko siya” sa profile.',
   ],
+  petFollows: [
+    '{{name}} is now under “Your pets” in Alaala, and any reminders have stopped.',
+    'Nasa “Mga alaga mo” na sa Alaala si {{name}}, at tumigil na ang mga paalala.',
+  ],
   pet: [
     'This stays on your device. {{name}} moves to Alaala, under “Your pets”, and any reminders stop.',
     'Sa device mo lang ito. Ililipat si {{name}} sa Alaala, sa “Mga alaga mo”, at titigil ang mga paalala.',

@@ -24,6 +24,7 @@ export const outbox = {
     'Saved. It will send when you’re back online.',
     'Naka-save na. Ipapadala pagbalik ng signal.',
   ],
+  refusedTitle: ['This wasn’t posted', 'Hindi ito na-post'],
   refusedSection: ['Not accepted', 'Hindi tinanggap'],
   waitingSection: ['Waiting', 'Naghihintay'],
   empty: ['Everything is sent', 'Naipadala na lahat'],

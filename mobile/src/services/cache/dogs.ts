@@ -1,26 +1,40 @@
-import type { Activity } from '@kapitaso/contract/activity';
 import type { Dog, Profile } from '@kapitaso/contract/dogs';
-import type { QueryFilters } from '@tanstack/react-query';
+import type { Memorial } from '@kapitaso/contract/memorials';
+import type {
+  Query,
+  QueryFilters,
+  QueryFunction,
+  QueryFunctionContext,
+} from '@tanstack/react-query';
 
 import { isRefusal } from '@/domain/failures';
 import { placeNewDog, type FeedScope } from '@/domain/feed';
-import { isPaged, itemsOf, mapPages, type Pages } from '@/domain/pages';
+import { isOnTheMap } from '@/domain/mapMarkers';
+import { isPaged, itemsOf, type Pages } from '@/domain/pages';
 import { forgetDownloadedPhotos } from '@/platform/photos/downloads';
 import { fetchProfile } from '@/services/dogs';
 
+import { amendLists, amendReplies } from './amend';
 import { replies } from './client';
 import { keys } from './keys';
+import { unpinDog } from './maps';
 
 const LIVE_PAGES = 10;
 
+const isShallow = ({ state: { data } }: Query): boolean =>
+  !isPaged(data) || data.pages.length <= LIVE_PAGES;
+
 // Cards are changed where they stand. Refetching the feed would reorder it under the reader.
-function replaceCard(dogId: string, card: Dog | null): void {
-  for (const query of replies.getQueryCache().findAll({ queryKey: keys.feed })) {
-    const data = mapPages(query.state.data as Pages<Dog> | undefined, (dogs) =>
-      dogs.flatMap((dog) => (dog.id === dogId ? (card ?? []) : dog)),
-    );
-    query.setState({ data });
-  }
+function amendCard(dogId: string, change: (card: Dog) => Dog | null): void {
+  amendLists<Dog>(keys.feed, (dogs) =>
+    dogs.flatMap((dog) => (dog.id === dogId ? (change(dog) ?? []) : dog)),
+  );
+}
+
+/** Changes what a dog's card and its profile both show. */
+export function amendDog(dogId: string, change: <Shown extends Dog>(dog: Shown) => Shown): void {
+  amendCard(dogId, change);
+  amendReplies<Profile>(keys.profile(dogId), change);
 }
 
 export function feedCardOf(dogId: string): Dog | undefined {
@@ -35,22 +49,28 @@ export function forgetDog(dogId: string): void {
   // Only for a dog that was shown here, since every other photo must then be downloaded again.
   if (feedCardOf(dogId) ?? replies.getQueryData(keys.profile(dogId)))
     forgetDownloadedPhotos().catch(console.warn);
-  replaceCard(dogId, null);
+  amendCard(dogId, () => null);
+  unpinDog(dogId);
+  amendLists<Memorial>(keys.memorialLists, (memorials) =>
+    memorials.filter(({ dog }) => dog.id !== dogId),
+  );
   for (const query of replies.getQueryCache().findAll({ queryKey: keys.dog(dogId) }))
     query.setState({ data: undefined });
-  const mentionsDog = ({ state }: { state: { data: unknown } }): boolean =>
+  const mentionsDog = ({ state }: Query): boolean =>
     JSON.stringify(state.data ?? null).includes(dogId);
   replies.removeQueries({ queryKey: keys.dogLists, type: 'inactive', predicate: mentionsDog });
-  void replies.invalidateQueries({ queryKey: keys.dogLists, predicate: mentionsDog });
+  for (const queryKey of [keys.dogLists, keys.inbox])
+    void replies.invalidateQueries({ queryKey, predicate: mentionsDog });
 }
 
-async function loadProfile(dogId: string): Promise<Profile> {
+async function loadProfile(dogId: string, request: QueryFunctionContext): Promise<Profile> {
   try {
     const profile = await fetchProfile(dogId);
-    replaceCard(
-      dogId,
-      profile.status === 'deceased' || profile.status === 'hidden' ? null : profile,
-    );
+    // A request that was given up for a newer one may still be the last to be answered.
+    if (request.signal.aborted) return profile;
+    const { status } = profile;
+    amendCard(dogId, () => (status === 'deceased' || status === 'hidden' ? null : profile));
+    if (!isOnTheMap(status)) unpinDog(dogId);
     return profile;
   } catch (error) {
     if (isRefusal(error, 'notFound')) forgetDog(dogId);
@@ -60,9 +80,9 @@ async function loadProfile(dogId: string): Promise<Profile> {
 
 export function profileQuery(dogId: string): {
   queryKey: string[];
-  queryFn: () => Promise<Profile>;
+  queryFn: QueryFunction<Profile>;
 } {
-  return { queryKey: keys.profile(dogId), queryFn: () => loadProfile(dogId) };
+  return { queryKey: keys.profile(dogId), queryFn: (request) => loadProfile(dogId, request) };
 }
 
 /** Call after any change to a dog: refetches what is open of it, and updates its feed card. */
@@ -81,10 +101,18 @@ export async function refreshDog(
 }
 
 /** For somebody else's change. A reader far down a list is spared refetching its every page. */
-export function catchUpOnDog(dogId: string): Promise<void> {
-  return refreshDog(
-    dogId,
-    ({ state: { data } }) => !isPaged(data) || data.pages.length <= LIVE_PAGES,
+export const catchUpOnDog = (dogId: string): Promise<void> => refreshDog(dogId, isShallow);
+
+/** Call when a dog's events stop being heard: what is held of it may be out of date from now on. */
+export function loseSightOf(dogId: string): void {
+  void replies.invalidateQueries({ queryKey: keys.dog(dogId), refetchType: 'none' });
+}
+
+/** Call when they are heard again. */
+export function regainSightOf(dogId: string): void {
+  void replies.refetchQueries(
+    { queryKey: keys.dog(dogId), type: 'active', stale: true, predicate: isShallow },
+    { cancelRefetch: false },
   );
 }
 
@@ -93,28 +121,12 @@ export function catchUpOnDog(dogId: string): Promise<void> {
 
 export function rememberNewDog(profile: Profile): void {
   replies.setQueryData(keys.profile(profile.id), profile);
-  for (const [key, feed] of replies.getQueriesData<Pages<Dog>>({ queryKey: keys.feed })) {
-    const scope = key[1] as FeedScope;
-    replies.setQueryData(
-      key,
-      mapPages(feed, (dogs, page) => (page === 0 ? placeNewDog(dogs, profile, scope) : dogs)),
-    );
-  }
-  void replies
-    .cancelQueries({ queryKey: keys.feed })
-    .then(() => replies.invalidateQueries({ queryKey: keys.feed }));
+  amendLists<Dog>(keys.feed, (dogs, page, [, scope]) =>
+    page === 0 ? placeNewDog(dogs, profile, scope as FeedScope) : dogs,
+  );
 }
 
 export function amendProfile(dogId: string, change: Partial<Profile>): void {
   replies.setQueryData<Profile>(keys.profile(dogId), (dog) => dog && { ...dog, ...change });
   void refreshDog(dogId);
-}
-
-export function rememberNewEntry(entry: Activity): void {
-  const nothingYet = entry.first
-    ? { pages: [{ items: [], next: null }], pageParams: [undefined] }
-    : undefined;
-  replies.setQueryData<Pages<Activity>>(keys.activity(entry.dogId, 'all'), (list) =>
-    mapPages(list ?? nothingYet, (entries, page) => (page === 0 ? [entry, ...entries] : entries)),
-  );
 }

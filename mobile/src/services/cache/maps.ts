@@ -5,6 +5,7 @@ import type { MapMarkers } from '@kapitaso/contract/map';
 import type { SavedMap } from '@/domain/mapMarkers';
 import { fetchMarkers } from '@/services/map';
 
+import { amendReplies } from './amend';
 import { replies } from './client';
 import { keys } from './keys';
 
@@ -56,9 +57,8 @@ export function refreshMap(): boolean {
 
 /** Takes a dog off every saved map, so that it does not come back with a pan or offline. */
 export function unpinDog(dogId: string): void {
-  for (const query of replies.getQueryCache().findAll({ queryKey: MAPS })) {
-    const data = query.state.data as MapMarkers | undefined;
-    if (data?.pins.some(({ id }) => id === dogId))
-      query.setState({ data: { ...data, pins: data.pins.filter(({ id }) => id !== dogId) } });
-  }
+  amendReplies<MapMarkers>(MAPS, (markers) => {
+    const pins = markers.pins.filter(({ id }) => id !== dogId);
+    return pins.length < markers.pins.length ? { ...markers, pins } : markers;
+  });
 }

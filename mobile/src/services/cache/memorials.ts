@@ -1,9 +1,10 @@
 import type { Profile } from '@kapitaso/contract/dogs';
 import type { DeathStanding, FullMemorial, Remembrance } from '@kapitaso/contract/memorials';
 
-import { mapPages, type Pages } from '@/domain/pages';
+import { leadWith } from '@/domain/pages';
 import { fetchMemorial } from '@/services/memorials';
 
+import { amendLists } from './amend';
 import { replies } from './client';
 import { keys } from './keys';
 
@@ -33,14 +34,12 @@ export function amendMemorial(dogId: string, change: Partial<FullMemorial>): voi
 }
 
 export function keepRemembrance(dogId: string, added: Remembrance): void {
-  replies.setQueryData<Pages<Remembrance>>(remembrancesKey(dogId), (list) =>
-    mapPages(list, (items, page) => (page === 0 ? [added, ...items] : items)),
-  );
+  amendLists(remembrancesKey(dogId), leadWith(added));
 }
 
 export function dropRemembrance(dogId: string, messageId: string): void {
-  replies.setQueryData<Pages<Remembrance>>(remembrancesKey(dogId), (list) =>
-    mapPages(list, (items) => items.filter(({ id }) => id !== messageId)),
+  amendLists<Remembrance>(remembrancesKey(dogId), (items) =>
+    items.filter(({ id }) => id !== messageId),
   );
 }
 

@@ -2,7 +2,8 @@ import type { OutboxItem } from '@/domain/outbox/items';
 import { pendingEntry } from '@/domain/outbox/pending';
 import { createActivity, deleteActivity } from '@/services/activity';
 import { write } from '@/services/api';
-import { refreshDog, rememberNewDog, rememberNewEntry } from '@/services/cache/dogs';
+import { refreshDog, rememberNewDog } from '@/services/cache/dogs';
+import { rememberDeletion, rememberNewEntry } from '@/services/cache/entries';
 import { keepRemembrance } from '@/services/cache/memorials';
 import { createDog, dogPath } from '@/services/dogs';
 import { createRemembrance } from '@/services/memorials';
@@ -23,6 +24,7 @@ export async function deliver(item: OutboxItem): Promise<void> {
       return void refreshDog(dogId);
     case 'retraction':
       await deleteActivity(item.body.activityId);
+      rememberDeletion(dogId, item.body.activityId);
       return refreshDog(dogId);
     case 'withdrawal':
       await withdrawReport(dogId);

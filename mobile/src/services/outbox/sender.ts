@@ -1,28 +1,48 @@
 import { createCourier } from '@/domain/outbox/courier';
-import { firstInLine, type OutboxItem, type Write } from '@/domain/outbox/items';
+import {
+  firstInLine,
+  photosToUpload,
+  withoutStranded,
+  type OutboxItem,
+  type Write,
+} from '@/domain/outbox/items';
 import type { Verdict } from '@/domain/outbox/verdict';
 import { onForegroundChange } from '@/platform/foreground';
 import { uploadPhoto } from '@/services/media';
 import { onBackOnline } from '@/stores/connection';
-import { addToOutbox, hurryOutbox, recordVerdict, useOutboxStore } from '@/stores/outbox';
+import {
+  addToOutbox,
+  hurryOutbox,
+  recordVerdict,
+  supersedeRefused,
+  useOutboxStore,
+} from '@/stores/outbox';
 import { markStarted, useSessionStore } from '@/stores/session';
 
 import { deliver } from './deliver';
 
 type VerdictListener = (item: OutboxItem, verdict: Verdict) => void;
 
+/** How often a returning signal restarts an item's uploads before they go by their backoff alone. */
+const HURRIED_UPLOADS = 4;
+
 const listeners = new Set<VerdictListener>();
 const sentIds = new Set<string>();
+const timesHurried = new Map<string, number>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 // After a sign-out or a 401, items wait for Start rather than go out under a new name unasked.
-const sendableItems = (): OutboxItem[] =>
-  useSessionStore.getState().stage === 'started' ? useOutboxStore.getState().items : [];
+function sendableItems(): OutboxItem[] {
+  const { items, refused } = useOutboxStore.getState();
+  return useSessionStore.getState().stage === 'started' ? withoutStranded(items, refused) : [];
+}
 
 const courier = createCourier({
   items: sendableItems,
   record: (item, verdict) => {
     if (verdict.outcome === 'sent') sentIds.add(item.id);
+    const takenBack = !useOutboxStore.getState().items.some(({ id }) => id === item.id);
+    if (takenBack) return;
     recordVerdict(item, verdict);
     listeners.forEach((listener) => listener(item, verdict));
   },
@@ -51,6 +71,24 @@ export function sendOutboxNow(): Promise<void> {
   return sendDue();
 }
 
+// An upload that a thin line always cuts looks like a lost signal, which then "returns" at once.
+function sendOnSignal(): Promise<void> {
+  hurryOutbox((item) => {
+    const [photo] = photosToUpload(item);
+    if (!photo) return true;
+    const times = (timesHurried.get(photo) ?? 0) + 1;
+    timesHurried.set(photo, times);
+    return times <= HURRIED_UPLOADS;
+  });
+  return sendDue();
+}
+
+/** Call once a refused dog has been posted again, or found to be one that is already known. */
+export function carryOver(refusedId: string, successor: Pick<Write, 'dogId' | 'dogName'>): void {
+  supersedeRefused(refusedId, successor);
+  void sendDue();
+}
+
 /** Whether a record that the socket announces is this device's own doing. */
 export function wasPostedHere(recordId: string): boolean {
   return sentIds.has(recordId) || sendableItems().some(({ id }) => id === recordId);
@@ -62,21 +100,11 @@ export function onVerdict(listener: VerdictListener): () => void {
   return () => listeners.delete(listener);
 }
 
-/** Posts a write, and hears what becomes of it for as long as the app runs. */
-export function postAndFollow(write: Write, listener: (verdict: Verdict) => void): void {
-  const stop = onVerdict(({ id }, verdict) => {
-    if (id !== write.body.clientId) return;
-    if (verdict.outcome !== 'waiting') stop();
-    listener(verdict);
-  });
-  post(write);
-}
-
 /** Sends whenever there is a new reason to think that it will work. */
 export function keepOutboxMoving(): () => void {
   void sendOutboxNow();
   const stops = [
-    onBackOnline(sendOutboxNow),
+    onBackOnline(sendOnSignal),
     onForegroundChange((inForeground) => inForeground && sendOutboxNow()),
     useSessionStore.subscribe(
       (now, before) =>

@@ -1,8 +1,9 @@
-import type { PetDetails, PrivatePet } from '@/domain/pets';
+import { farewellDraftKey } from '@/domain/memorials';
+import type { PetDetails, PetFarewell, PrivatePet } from '@/domain/pets';
 import { newId } from '@/platform/ids';
 import { askToKeepStorage } from '@/platform/storage';
 import { createDeviceStore } from '@/stores/deviceStore';
-import { discardDraftsAbout } from '@/stores/drafts';
+import { discardDraftsAbout, saveDraft } from '@/stores/drafts';
 
 import { deleteRemindersOf } from './reminders';
 
@@ -18,6 +19,9 @@ export const useOwnPets = (): PrivatePet[] => useOwnPetsStore(({ pets }) => pets
 export const useOwnPet = (id: string | undefined): PrivatePet | undefined =>
   useOwnPetsStore(({ pets }) => pets.find((pet) => pet.id === id));
 
+export const petOfReport = (reportId: string): PrivatePet | undefined =>
+  useOwnPetsStore.getState().pets.find(({ publicDogId }) => publicDogId === reportId);
+
 export function addPet(details: PetDetails): PrivatePet {
   const createdAt = new Date().toISOString();
   const pet = { ...details, id: newId(), publicDogId: null, farewell: null, createdAt };
@@ -30,6 +34,18 @@ export function updatePet(id: string, change: Partial<PrivatePet>): void {
   useOwnPetsStore.setState(({ pets }) => ({
     pets: pets.map((pet) => (pet.id === id ? { ...pet, ...change } : pet)),
   }));
+}
+
+/** Moves a pet to Alaala, which silences its reminders. */
+export function markPassedAway(id: string, told: Omit<PetFarewell, 'at'>): void {
+  updatePet(id, { farewell: { ...told, at: new Date().toISOString() } });
+}
+
+/** The story is kept as a draft. */
+export function undoPassing({ id, farewell }: PrivatePet): void {
+  if (!farewell) return;
+  saveDraft(farewellDraftKey(id), { story: farewell.story, passedOn: farewell.passedOn });
+  updatePet(id, { farewell: null });
 }
 
 /** Its reminders and drafts go with it. */

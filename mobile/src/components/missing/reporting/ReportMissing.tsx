@@ -6,14 +6,10 @@ import { UnsavedDraft } from '@/components/form/UnsavedDraft';
 import { Screen } from '@/components/frame/Screen';
 import { OwnReportRow } from '@/components/missing/owner/OwnReportRow';
 import { Notice } from '@/components/ui/Notice';
-import {
-  draftFromPet,
-  draftFromRefused,
-  missingFormSchema,
-  type MissingDetails,
-} from '@/domain/missingForms';
+import { draftFromPet, missingFormSchema, type MissingDetails } from '@/domain/missingForms';
 import { missingDraftKey } from '@/domain/missingReports';
 import type { PrivatePet } from '@/domain/pets';
+import { withPlace } from '@/domain/place';
 import { publishMissingReport } from '@/hooks/publishing';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useOpenReport, useRefusedReport } from '@/hooks/useOwnReports';
@@ -34,7 +30,7 @@ export function ReportMissing({ pet }: { pet: PrivatePet }): ReactElement {
   const form = useDraftForm(
     draftKey,
     missingFormSchema,
-    refused ? draftFromRefused(refused.body, refused.barangay) : draftFromPet(pet),
+    refused ? withPlace(refused.body, refused.barangay) : draftFromPet(pet),
   );
   const [reviewed, setReviewed] = useState<MissingDetails | null>(null);
   const topBar = { title: t('pets.reportMissing'), backTo: `/pets/${pet.id}` };
