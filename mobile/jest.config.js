@@ -1,9 +1,8 @@
-process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1:9';
-
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   setupFilesAfterEnv: ['<rootDir>/jest/setup.ts'],
+  transform: { '\\.[jt]sx?$': ['<rootDir>/jest/transform.js', { platform }] },
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     // Unlike Metro, jest does not find a picture that comes in one density only.
@@ -14,6 +13,9 @@ const project = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: 2,
+  globalSetup: './jest/startServer.js',
+  globalTeardown: './jest/stopServer.js',
   projects: [
     project('ios'),
     // Pure rules are the same on both phones, so they run once.

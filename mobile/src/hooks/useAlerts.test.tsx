@@ -1,13 +1,15 @@
+import { launch, network, newMember, newPasserBy, postAs, town } from '../../jest/phone';
+
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { centre, getDevicePushTokenAsync, requestPermissionsAsync } from 'expo-notifications';
 import { Stack } from 'expo-router';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { Toasts } from '@/components/ui/Toasts';
+import { newId } from '@/platform/ids';
 import { useNotificationAccess } from '@/platform/notifications/permission';
-import { exchange } from '@/services/http';
 import { keepLive } from '@/services/live';
 import { keepSession } from '@/stores/session';
 
@@ -15,19 +17,13 @@ import { useAlerts } from './useAlerts';
 import { usePushRegistration } from './usePushRegistration';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('@/services/http', () => ({ exchange: jest.fn(async () => undefined) }));
 
 const words = { title: 'Someone saw Bantay', body: 'New sighting of Bantay, Lahug, 3:05 PM' };
-let socket;
 let stopLive;
 
 const happen = (event) => act(async () => void (await event()));
 const bySocket = () =>
-  happen(() =>
-    socket.onmessage({
-      data: JSON.stringify({ type: 'notification.created', dogId: 'bantay', ...words }),
-    }),
-  );
+  happen(() => network.say({ type: 'notification.created', dogId: 'bantay', ...words }));
 const byPush = () =>
   happen(() =>
     centre.deliver({ trigger: { type: 'push' }, content: { ...words, data: { dogId: 'bantay' } } }),
@@ -39,7 +35,7 @@ function Listening() {
   return <Toasts />;
 }
 
-async function launch({ pushEnabled = false } = {}) {
+async function open({ pushEnabled = false } = {}) {
   const replies = new QueryClient();
   replies.setQueryData(['serverInfo'], { pushEnabled });
   function Layout() {
@@ -56,7 +52,7 @@ async function launch({ pushEnabled = false } = {}) {
     );
   }
   const blank = () => null;
-  const app = renderRouter({
+  const app = launch({
     _layout: Layout,
     index: blank,
     'dogs/[id]': blank,
@@ -71,26 +67,28 @@ beforeEach(() => {
   centre.reset();
   centre.permission = { granted: true };
   useNotificationAccess.setState(null);
-  keepSession({ userId: 'nena', token: 'first', isAnonymous: false });
-  global.WebSocket = Object.assign(
-    jest.fn(() => (socket = { close() {} })),
-    { OPEN: 1 },
-  );
+  keepSession({ ...town.owner, isAnonymous: false });
+  network.answered = [];
   stopLive = keepLive();
 });
 
 afterEach(() => stopLive());
 
 test('an alert from the socket is a notification whose tap opens the dog', async () => {
-  const app = await launch();
-  await bySocket();
+  const app = await open();
+  await waitFor(() => expect(network.isWatching(town.owner.token)).toBe(true));
+  const { id, lat, lng, barangayCode } = town.missing;
+  const sighting = { clientId: newId(), type: 'sighting', lat, lng, barangayCode };
+  await postAs(await newPasserBy(), `/dogs/${id}/activities`, sighting);
+
+  const content = { body: expect.stringMatching(/^New sighting of Bantay/) };
   const trigger = Platform.OS === 'android' ? { channelId: 'alerts' } : null;
-  expect(centre.shown).toMatchObject([{ request: { content: words, trigger } }]);
+  await waitFor(() => expect(centre.shown).toMatchObject([{ request: { content, trigger } }]));
   expect(centre.channels.has('alerts')).toBe(Platform.OS === 'android');
-  expect(screen.queryByText(words.body)).toBeNull();
+  expect(screen.queryByText(/New sighting/)).toBeNull();
 
   await happen(() => centre.tap(centre.shown[0]));
-  expect(app.getPathname()).toBe('/dogs/bantay');
+  expect(app.getPathname()).toBe(`/dogs/${id}`);
 });
 
 test.each([
@@ -99,14 +97,14 @@ test.each([
   ['the push alone', [byPush], 1],
   ['two sightings with the same words', [bySocket, bySocket, byPush, byPush], 2],
 ])('each alert shows once: %s', async (_, arrivals, shown) => {
-  await launch();
+  await open();
   for (const arrive of arrivals) await arrive();
   expect(centre.shown).toHaveLength(shown);
 });
 
 test('without permission it is a toast, and nothing is asked of the user or of Apple or Google', async () => {
   centre.reset();
-  const app = await launch({ pushEnabled: true });
+  const app = await open({ pushEnabled: true });
   await bySocket();
   expect(screen.getByText(words.body)).toBeTruthy();
   fireEvent.press(screen.getByText('Open'));
@@ -117,23 +115,34 @@ test('without permission it is a toast, and nothing is asked of the user or of A
 
 test('the tap that started the app opens its pet, on that start only', async () => {
   centre.tap({ date: 1, request: { identifier: 'walk', content: { data: { petId: 'choco' } } } });
-  const app = await launch();
+  const app = await open();
   expect(app.getPathname()).toBe('/pets/choco');
   expect(centre.lastResponse).toBeNull();
 });
 
 test('with no push server, no device token is asked for', async () => {
-  await launch();
+  await open();
   expect(getDevicePushTokenAsync).not.toHaveBeenCalled();
 });
 
 test('with one, the token is registered, and again when it or the session changes', async () => {
-  await launch({ pushEnabled: true });
-  await happen(() => keepSession({ userId: 'jun', token: 'second', isAnonymous: false }));
+  await open({ pushEnabled: true });
+  const registered = (session, token) =>
+    waitFor(() =>
+      expect(network.answered.findLast(({ path }) => path === '/account/push-token')).toMatchObject(
+        {
+          status: 204,
+          headers: { authorization: `Bearer ${session.token}` },
+          body: JSON.stringify({ platform: Platform.OS, token }),
+        },
+      ),
+    );
+  await registered(town.owner, 'device-token');
+
+  const jun = await newMember();
+  await happen(() => keepSession({ ...jun, isAnonymous: false }));
+  await registered(jun, 'device-token');
+
   await happen(() => centre.rollToken('rolled'));
-  expect(exchange.mock.calls.map(([{ url, data }, session]) => [url, data, session])).toEqual([
-    ['/account/push-token', { platform: Platform.OS, token: 'device-token' }, 'first'],
-    ['/account/push-token', { platform: Platform.OS, token: 'device-token' }, 'second'],
-    ['/account/push-token', { platform: Platform.OS, token: 'rolled' }, 'second'],
-  ]);
+  await registered(jun, 'rolled');
 });

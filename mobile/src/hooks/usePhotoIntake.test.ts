@@ -10,6 +10,10 @@ import { awaitPhoto, readDraft, saveDraft } from '@/stores/drafts';
 
 import { usePhotoIntake } from './usePhotoIntake';
 
+const mockExclude = jest.fn();
+jest.mock('expo', () => ({
+  requireOptionalNativeModule: () => ({ exclude: (uri) => mockExclude(uri) }),
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -53,11 +57,12 @@ beforeEach(() => {
   ImageManipulator.manipulate.mockReturnValue(editor);
 });
 
-test('a photo becomes a square JPEG within the limits, kept out of the cache', async () => {
+test('a photo becomes a square JPEG within the limits, kept out of the cache and of backups', async () => {
   const { photos } = await take('camera');
   expect(editor.crop).toHaveBeenCalledWith({ originX: 0, originY: 500, width: 3000, height: 3000 });
   expect(editor.resize).toHaveBeenCalledWith({ width: 1600, height: 1600 });
   expect(disk.get(`${Paths.document}/photos/${photos[0]}`)).toBe(2_000_000);
+  expect(mockExclude).toHaveBeenCalledWith(`${Paths.document}/photos`);
 });
 
 test('a waiting photo still uploads after the documents folder has moved', async () => {

@@ -1,12 +1,13 @@
+import { launch, network, newPasserBy, postAs, press, signInMailTo, type } from '../../jest/phone';
+
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { centre } from 'expo-notifications';
 import { router, Stack } from 'expo-router';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
 import { Button } from '@/components/ui/Button';
-import { Refusal } from '@/domain/failures';
-import { read } from '@/services/api';
-import { exchange } from '@/services/http';
+import { newId } from '@/platform/ids';
+import { fetchAccount } from '@/services/account';
 import { presentProof } from '@/services/signIn';
 import { keepSession, useSessionStore } from '@/stores/session';
 import { useSignInProgress } from '@/stores/signInProgress';
@@ -15,15 +16,7 @@ import SignInRoute from '../../app/sign-in';
 import VerifyRoute from '../../app/verify';
 import { useSignInGate, useSignInResumption } from './useSignInGate';
 
-jest.mock('@/services/http', () => ({ exchange: jest.fn() }));
-
-const email = 'nena@example.com';
-const ended = new Refusal(401, { code: 'unauthorized', message: '' });
-const REPLIES = {
-  '/auth/link': { email },
-  '/auth/verify': { userId: 'nena', token: 'signed-in' },
-  '/account': { email: null },
-};
+let email;
 const follow = jest.fn();
 
 function Dog() {
@@ -31,7 +24,7 @@ function Dog() {
   return <Button label="Follow" onPress={() => gate('follow', follow)} />;
 }
 
-function launch(initialUrl) {
+function open(initialUrl) {
   const replies = new QueryClient();
   function Layout() {
     useSignInResumption();
@@ -42,12 +35,13 @@ function launch(initialUrl) {
     );
   }
   const routes = { index: () => null, dog: Dog, 'sign-in': SignInRoute, verify: VerifyRoute };
-  return renderRouter({ _layout: Layout, ...routes }, { initialUrl });
+  return launch({ _layout: Layout, ...routes }, initialUrl);
 }
 
-const fire = (...event) => act(async () => void fireEvent(...event));
-const press = async (name) => fire(await screen.findByRole('button', { name }), 'press');
-const type = async (label, text) => fire(await screen.findByLabelText(label), 'changeText', text);
+async function mailedToken() {
+  await postAs(null, '/auth/magic-link', { email });
+  return (await signInMailTo(email)).token;
+}
 
 async function askForMail() {
   await press('Follow');
@@ -56,17 +50,20 @@ async function askForMail() {
   await screen.findByText('Check your e-mail');
 }
 
-const typeCode = () => type('6-digit code', '123456');
+const typeCode = async () => type('6-digit code', (await signInMailTo(email)).code);
 async function openLink() {
-  act(() => router.navigate('/verify?token=abc'));
+  const { token } = await signInMailTo(email);
+  act(() => router.navigate(`/verify?token=${token}`));
   await press('Yes, sign me in');
 }
 
-beforeEach(() => {
+beforeAll(() => void require('@/components/deferred/screens'));
+
+beforeEach(async () => {
   follow.mockClear();
   centre.reset();
-  exchange.mockImplementation(async ({ url }) => REPLIES[url]);
-  keepSession({ userId: 'passer-by', token: 'anonymous', isAnonymous: true });
+  email = `${newId()}@example.com`;
+  keepSession({ ...(await newPasserBy()), isAnonymous: true });
   useSignInProgress.setState({ mail: null, returnTo: null });
 });
 
@@ -74,7 +71,7 @@ test.each([
   ['typing the code', typeCode],
   ['opening the link on top', openLink],
 ])('%s returns to the asking screen, acts, and asks for notifications', async (_, prove) => {
-  const app = launch('/dog');
+  const app = open('/dog');
   await askForMail();
   expect(centre.permission.granted).toBe(false);
   await prove();
@@ -87,7 +84,7 @@ test.each([
 });
 
 test('backing out runs nothing, even after a later sign-in', async () => {
-  const app = launch('/dog');
+  const app = open('/dog');
   await askForMail();
   await press('Back');
   act(() => router.navigate('/sign-in'));
@@ -97,37 +94,38 @@ test('backing out runs nothing, even after a later sign-in', async () => {
 });
 
 test.each([
-  ['its icon', '/', typeCode],
-  ['the link', '/verify?token=abc', () => press('Yes, sign me in')],
-])('an app that was ended during the wait carries on when opened by %s', async (_, url, prove) => {
-  useSignInProgress.setState({ mail: { email, sentAt: Date.now() }, returnTo: '/dog' });
-  const app = launch(url);
-  await prove();
-  await waitFor(() => expect(app.getPathname()).toBe('/dog'));
-  expect(useSessionStore.getState().session.token).toBe('signed-in');
-});
+  ['its icon', () => '/', typeCode],
+  ['the link', (token) => `/verify?token=${token}`, () => press('Yes, sign me in')],
+])(
+  'an app that was ended during the wait carries on when opened by %s',
+  async (_, linkFor, prove) => {
+    useSignInProgress.setState({ mail: { email, sentAt: Date.now() }, returnTo: '/dog' });
+    const app = open(linkFor(await mailedToken()));
+    await prove();
+    await waitFor(() => expect(app.getPathname()).toBe('/dog'));
+    expect(await fetchAccount()).toMatchObject({ email });
+  },
+);
 
 test('a 401 that overtakes the sign-in’s reply is asked again as the account', async () => {
   const stages = new Set();
   const unsubscribe = useSessionStore.subscribe(({ stage }) => stages.add(stage));
-  let answerSignIn;
-  exchange
-    .mockReturnValueOnce(new Promise((resolve) => (answerSignIn = resolve)))
-    .mockRejectedValueOnce(ended)
-    .mockImplementationOnce(async (_, token) => `feed of ${token}`);
+  let account;
+  network.answered = [];
+  network.beforeReply = async ({ path }) => {
+    if (path !== '/auth/verify' || account) return;
+    account = fetchAccount();
+    await waitFor(() => expect(network.answered.at(-1).status).toBe(401));
+  };
 
-  const signingIn = presentProof({ token: 'abc' });
-  const feed = read('/dogs');
-  await act(async () => undefined);
-  answerSignIn(REPLIES['/auth/verify']);
-  await signingIn;
+  await presentProof({ token: await mailedToken() });
+  expect(await account).toMatchObject({ email });
   unsubscribe();
-  expect(await feed).toBe('feed of signed-in');
   expect([...stages]).toEqual(['started']);
 });
 
 test('a token that has ended keeps nobody from signing in', async () => {
-  exchange.mockRejectedValueOnce(ended);
-  await presentProof({ token: 'abc' });
-  expect(useSessionStore.getState().session.token).toBe('signed-in');
+  keepSession({ userId: newId(), token: 'ended', isAnonymous: true });
+  await presentProof({ token: await mailedToken() });
+  expect(await fetchAccount()).toMatchObject({ email });
 });
