@@ -45,6 +45,19 @@ export function givenOr(value: unknown, column: string): Sql {
   return sql`case when ${value !== undefined} then ${value ?? null} else ${sql.ref(column)} end`;
 }
 
+/** A time as a reply gives it, also inside JSON, where PostgreSQL would write it its own way. */
+export function asIso(instant: Sql): Sql {
+  return sql`to_char(${instant}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** Like `db.all`, for many or wide rows: one JSON value takes a third of the time to read. */
+export async function allAsJson<Row>(db: Db, query: Sql): Promise<Row[]> {
+  const { rows } = await db.one<{ rows: Row[] }>(
+    sql`select to_json(array(select found from (${query}) found)) as rows`,
+  );
+  return rows;
+}
+
 /** Transactions that name the same thing run one after another, though it has no row to lock. */
 export async function takeTurnsOn(tx: Db, name: string): Promise<void> {
   await tx.run(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);

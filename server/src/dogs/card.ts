@@ -3,7 +3,7 @@ import { CONDITION_SHOWN_MS } from '@kapitaso/contract/limits';
 import { CONDITIONS, type Condition } from '@kapitaso/contract/vocabulary';
 
 import type { Caller } from '../accounts/callers';
-import { sql } from '../db/database';
+import { asIso, sql } from '../db/database';
 import { barangayOf } from '../places/barangays';
 import { isMuted } from './privacy';
 
@@ -12,13 +12,14 @@ export interface CardRow extends Omit<Dog, 'barangay' | 'city' | 'conditions'> {
   conditionsNoted: Partial<Record<Condition, number>> | null;
 }
 
-/** A CardRow, from the table `dogs` under the name `d`. Lists parse fastest as JSON. */
+/** A CardRow, from the table `dogs` under the name `d`. */
 export const CARD_COLUMNS = sql`
   d.id, d.kind, d.status, d.name, d.name_locked as "nameLocked", d.sex,
-  to_json(d.colours) as colours, d.marks, d.temperament, d.description,
-  to_json(d.photo_keys) as "photoKeys", d.lat, d.lng, d.barangay_code as "barangayCode",
-  d.last_activity_at as "lastActivityAt", d.last_seen_at as "lastSeenAt",
-  d.last_fed_at as "lastFedAt", d.found_at as "foundAt", d.created_at as "createdAt",
+  d.colours, d.marks, d.temperament, d.description,
+  d.photo_keys as "photoKeys", d.lat, d.lng, d.barangay_code as "barangayCode",
+  ${asIso(sql`d.last_activity_at`)} as "lastActivityAt", ${asIso(sql`d.created_at`)} as "createdAt",
+  ${asIso(sql`d.last_seen_at`)} as "lastSeenAt", ${asIso(sql`d.last_fed_at`)} as "lastFedAt",
+  ${asIso(sql`d.found_at`)} as "foundAt",
   d.latest_note as "latestNote", d.latest_note_by as "latestNoteBy",
   d.conditions_noted as "conditionsNoted"`;
 

@@ -1,7 +1,7 @@
 import { bboxAround, type Point } from '@kapitaso/contract/geo';
 import type { CoatColour } from '@kapitaso/contract/vocabulary';
 
-import { sql, when, type Db } from '../db/database';
+import { allAsJson, sql, when, type Db } from '../db/database';
 import { boxOf, pointOf } from '../db/geometry';
 import { CARD_COLUMNS, type CardRow } from './card';
 
@@ -23,7 +23,9 @@ export interface NearbySearch {
 /** The nearest matches in the square around the circle, by degrees, which only roughly are metres. */
 export function selectDogsAround(db: Db, search: NearbySearch): Promise<CardRow[]> {
   const { around, colours } = search;
-  return db.all(sql`
+  return allAsJson(
+    db,
+    sql`
     select ${CARD_COLUMNS} from (
       select * from dogs
       where ${AMONG[search.among]} and point(lng, lat) <@ ${boxOf(bboxAround(around, search.radiusM))}
@@ -32,5 +34,6 @@ export function selectDogsAround(db: Db, search: NearbySearch): Promise<CardRow[
           ${when(search.orColourless, () => sql`or colours = '{}' or ${colours.length === 0}`)}
         )
       order by point(lng, lat) <-> ${pointOf(around)} limit 30
-    ) d`);
+    ) d`,
+  );
 }

@@ -8,7 +8,7 @@ import type {
   Temperament,
 } from '@kapitaso/contract/vocabulary';
 
-import { givenOr, sql, type Db } from '../db/database';
+import { givenOr, sql, type Db, type Sql } from '../db/database';
 import type { PlacedPin } from '../places/barangays';
 
 /** Decides who hears of a dog. */
@@ -50,6 +50,13 @@ export const PLACE_COLUMNS = sql`
 const STATE_COLUMNS = sql`
   ${PLACE_COLUMNS}, kind, status, created_by as "createdBy", name, name_locked as "nameLocked",
   colours, photo_keys as "photoKeys", withdrawn_at is not null as "isWithdrawn"`;
+
+export const ALL_DOGS = sql`dogs`;
+
+/** A few dogs, found first thanks to `offset 0`, where walking a list's order would pass many by. */
+export function gathered(condition: Sql): Sql {
+  return sql`(select * from dogs where ${condition} offset 0) dogs`;
+}
 
 export function selectDogState(db: Db, id: string): Promise<DogState | undefined> {
   return db.first(sql`select ${STATE_COLUMNS} from dogs where id = ${id}`);

@@ -13,12 +13,14 @@ import type { Context } from '../context';
 import { callerOf } from '../http/access';
 import type { Api } from '../http/api';
 import { correctDog } from './corrections';
-import { readFeed } from './feed';
+import { createFeedReader } from './feed';
 import { checkForDuplicates } from './nearby';
 import { postDog } from './posting';
 import { readProfile } from './profile';
 
 export function dogRoutes(app: Api, ctx: Context): void {
+  const readFeed = createFeedReader(ctx);
+
   app.post('/dogs', {
     config: { access: 'contributor' },
     schema: {
@@ -36,7 +38,7 @@ export function dogRoutes(app: Api, ctx: Context): void {
       querystring: feedQuerySchema,
       response: { 200: pageOf(dogSchema) },
     },
-    handler: ({ caller, query }) => readFeed(ctx, caller, query),
+    handler: ({ caller, query }) => readFeed(caller, query),
   });
 
   app.get('/dogs/nearby', {

@@ -2,7 +2,6 @@ import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -122,13 +121,22 @@ export async function createApi(site: ServerInfo, options: HttpOptions): Promise
     // A phone with no signal would hold up a shutdown that waited for its goodbye.
     preClose: async () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
   });
-  await app.register(helmet, securityHeaders(site));
+  const safeguards = securityHeaders(site);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(safeguards);
+    done();
+  });
   // Any origin may call: a token travels in a header, so no browser sends one unasked.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['Retry-After'],
     maxAge: DAY_MS / SECOND_MS,
   });
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    // For a page of cards, a stream and another thread cost more than the compressing.
+    syncThreshold: 32 * 1024,
+  });
   return app;
 }

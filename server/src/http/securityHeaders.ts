@@ -1,4 +1,7 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import { IncomingMessage, ServerResponse, type OutgoingHttpHeaders } from 'node:http';
+import { Socket } from 'node:net';
+
+import helmet, { type HelmetOptions } from 'helmet';
 
 import type { ServerInfo } from '@kapitaso/contract/serverInfo';
 
@@ -7,7 +10,7 @@ function tileOrigin(template: string): string {
   return template.split('/', 3).join('/').replace('{s}', '*');
 }
 
-export function securityHeaders({ publicUrl, mapTileUrl }: ServerInfo): FastifyHelmetOptions {
+function policiesOf({ publicUrl, mapTileUrl }: ServerInfo): HelmetOptions {
   const { origin, protocol } = new URL(publicUrl);
   const isSecure = protocol === 'https:';
   const pictures = ["'self'", 'blob:', 'data:', ...(mapTileUrl ? [tileOrigin(mapTileUrl)] : [])];
@@ -36,4 +39,13 @@ export function securityHeaders({ publicUrl, mapTileUrl }: ServerInfo): FastifyH
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
   };
+}
+
+/** They are the same on every reply, so Helmet writes them once, on a blank one. */
+export function securityHeaders(site: ServerInfo): OutgoingHttpHeaders {
+  const blank = new ServerResponse(new IncomingMessage(new Socket()));
+  helmet(policiesOf(site))(blank.req, blank, (error) => {
+    if (error) throw error;
+  });
+  return { ...blank.getHeaders() };
 }

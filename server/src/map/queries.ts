@@ -2,7 +2,7 @@ import type { Bbox } from '@kapitaso/contract/geo';
 import { MOST_MAP_MARKERS } from '@kapitaso/contract/limits';
 import type { MapPin } from '@kapitaso/contract/map';
 
-import { sql, takeTurnsOn, when, type Db, type Sql } from '../db/database';
+import { allAsJson, asIso, sql, takeTurnsOn, when, type Db, type Sql } from '../db/database';
 import { boxOf } from '../db/geometry';
 import { COARSEST_LEVEL, FINEST_LEVEL, type CellRange } from './grid';
 
@@ -24,7 +24,7 @@ const ON_THE_MAP = sql`status in ('active', 'missing')`;
 const PIN_COLUMNS = sql`
   null::json as cell, lat, lng, id, status, name, barangay_code as "barangayCode",
   photo_keys[1] as "photoKey",
-  case status when 'missing' then last_seen_at else last_activity_at end as at`;
+  ${asIso(sql`case status when 'missing' then last_seen_at else last_activity_at end`)} as at`;
 
 /** With each column listed, the index is entered once for each, and not read from end to end. */
 function isWithin({ west, south, east, north }: CellRange): Sql {
@@ -54,7 +54,9 @@ export function selectMarkers(
   const scale = 2 ** level;
   const fewEnough = sql`(select coalesce(sum(dogs), 0) from cells) <= ${sql.lit(MOST_MAP_MARKERS)}`;
 
-  return db.all(sql`
+  return allAsJson(
+    db,
+    sql`
     with cells as (
       select x, y, sum(dogs) as dogs, sum(missing) as missing,
         round(sum(lat_sum::float8) / sum(dogs)) / 1e5 as lat,
@@ -85,7 +87,8 @@ export function selectMarkers(
       union all
       select ${PIN_COLUMNS} from dogs
       where ${fewEnough} and ${ON_THE_MAP} and point(lng, lat) <@ ${boxOf(bbox)}`,
-    )}`);
+    )}`,
+  );
 }
 
 /** Moves a batch of changes into the cells of every level. True if more may be waiting. */

@@ -1,10 +1,14 @@
+import type { Bbox } from '@kapitaso/contract/geo';
 import { mapMarkersSchema, viewportQuerySchema } from '@kapitaso/contract/map';
 
 import type { Context } from '../context';
+import { shareReads } from '../db/sharedReads';
 import type { Api } from '../http/api';
 import { readMap } from './markers';
 
 export function mapRoutes(app: Api, ctx: Context): void {
+  const markersIn = shareReads((bbox: Bbox) => readMap(ctx, bbox));
+
   app.get('/map', {
     config: { access: 'public' },
     schema: {
@@ -12,6 +16,6 @@ export function mapRoutes(app: Api, ctx: Context): void {
       querystring: viewportQuerySchema,
       response: { 200: mapMarkersSchema },
     },
-    handler: ({ query }) => readMap(ctx, query.bbox),
+    handler: ({ query }) => markersIn(query.bbox),
   });
 }

@@ -1,9 +1,11 @@
 import type { FullMemorial, MemorialEdit } from '@kapitaso/contract/memorials';
+import { countCharacters } from '@kapitaso/contract/text';
 
-import { givenOr, sql, when, type Db } from '../db/database';
+import { allAsJson, asIso, givenOr, sql, when, type Db, type Sql } from '../db/database';
 import { PAGE_LIMIT } from '../db/paging';
 import { CARD_COLUMNS, LIFE_COLUMN, type CardRow } from '../dogs/card';
 import { FIRST_NOTE, type ProfileRow } from '../dogs/profileQuery';
+import { ALL_DOGS, gathered } from '../dogs/queries';
 import type { DeathReportRow } from './deathQueries';
 
 export interface MemorialRow
@@ -31,14 +33,29 @@ export interface MemorialFilter {
 }
 
 const MEMORIAL_COLUMNS = sql`
-  ${CARD_COLUMNS}, ${LIFE_COLUMN}, d.died_at as "diedAt", m.story, m.passed_on as "passedOn",
-  m.mourned_from as "mournedFrom", m.candles, m.created_by as "authorId"`;
+  ${CARD_COLUMNS}, ${LIFE_COLUMN}, ${asIso(sql`d.died_at`)} as "diedAt", m.story,
+  m.passed_on as "passedOn", m.mourned_from as "mournedFrom", m.candles, m.created_by as "authorId"`;
 
-export function selectMemorials(db: Db, filter: MemorialFilter): Promise<MemorialRow[]> {
-  return db.all(sql`
+const PIECE_LENGTH = 3;
+const MANY_NAMESAKES = 50;
+
+/** A common name soon fills a page from the newest memorials. A rare one has to be looked up. */
+async function candidatesNamed(db: Db, part: string): Promise<Sql> {
+  if (countCharacters(part) < PIECE_LENGTH) return ALL_DOGS;
+  const ids = await db.column<string>(sql`
+    select id from dogs where status = 'deceased' and pieces_of(search_name) @> (select pieces_of(${part}))
+    limit ${sql.lit(MANY_NAMESAKES)}`);
+  return ids.length < MANY_NAMESAKES ? gathered(sql`id = any(${ids})`) : ALL_DOGS;
+}
+
+export async function selectMemorials(db: Db, filter: MemorialFilter): Promise<MemorialRow[]> {
+  const candidates = await candidatesNamed(db, filter.namePart ?? '');
+  return allAsJson(
+    db,
+    sql`
     select ${MEMORIAL_COLUMNS} from dogs d join memorials m on m.dog_id = d.id
     where d.id = any(array(
-      select id from dogs where status = 'deceased'
+      select id from ${candidates} where status = 'deceased'
         ${when(filter.barangay, (code) => sql`and barangay_code = ${code}`)}
         ${when(filter.namePart, (part) => sql`and strpos(search_name, ${part}) > 0`)}
         ${when(
@@ -49,7 +66,8 @@ export function selectMemorials(db: Db, filter: MemorialFilter): Promise<Memoria
         ${when(filter.cursor, ({ at, id }) => sql`and (died_at, id) < (${at}, ${id})`)}
       order by died_at desc, id desc ${PAGE_LIMIT}
     ))
-    order by d.died_at desc, d.id desc`);
+    order by d.died_at desc, d.id desc`,
+  );
 }
 
 /** Finds that of a hidden dog too. */

@@ -1,4 +1,8 @@
+import type { Writable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+
 import type { WebSocket } from '@fastify/websocket';
+import fastq from 'fastq';
 
 import { bboxHolds } from '@kapitaso/contract/geo';
 import type { SocketMessage, Subscription } from '@kapitaso/contract/realtime';
@@ -7,7 +11,7 @@ import type { Context } from '../context';
 import { Refusal } from '../refusal';
 import type { Broadcast } from './broadcasts';
 
-interface Watcher extends Subscription {
+interface Watcher extends Omit<Subscription, 'type'> {
   userId: string | undefined;
 }
 
@@ -26,18 +30,29 @@ function isWatching({ dogIds, bbox, barangay }: Watcher, news: DogBroadcast): bo
 export class Audience {
   readonly #watchers = new Map<WebSocket, Watcher>();
   readonly #socketsOfUser = new Map<string, Set<WebSocket>>();
+  readonly #connections = new WeakMap<WebSocket, Writable>();
+  /** One a turn of the event loop, so that alerting thousands of followers holds up nothing else. */
+  readonly #alerts = fastq.promise(
+    (alert: AlertBroadcast) => this.#deliverAlert(alert).then(setImmediate),
+    1,
+  );
 
   constructor(private readonly ctx: Context) {}
 
+  admit(socket: WebSocket, connection: Writable): void {
+    this.#connections.set(socket, connection);
+  }
+
   /** Replaces the socket's last subscription. */
   async subscribe(socket: WebSocket, subscription: Subscription): Promise<void> {
-    const { token } = subscription;
+    const { token, dogIds, bbox, barangay } = subscription;
     const userId = token ? (await this.ctx.callers.identify(token))?.id : undefined;
     if (token && !userId) throw new Refusal('unauthorized');
     if (socket.readyState !== socket.OPEN) return;
 
     this.remove(socket);
-    this.#watchers.set(socket, { ...subscription, userId });
+    // Every event visits every watcher, which is quick only while they all have one shape.
+    this.#watchers.set(socket, { token, dogIds, bbox, barangay, userId });
     if (userId)
       this.#socketsOfUser.set(userId, new Set(this.#socketsOfUser.get(userId)).add(socket));
     this.send(socket, { type: 'subscribed' });
@@ -57,7 +72,7 @@ export class Audience {
   }
 
   async deliver(broadcast: Broadcast): Promise<void> {
-    if ('userId' in broadcast) return this.#deliverAlert(broadcast);
+    if ('userId' in broadcast) return this.#alerts.push(broadcast);
     const text = JSON.stringify(broadcast.event);
     this.#watchers.forEach((watcher, socket) => {
       if (isWatching(watcher, broadcast)) this.#write(socket, text);
@@ -74,7 +89,13 @@ export class Audience {
 
   /** A reader that has fallen behind is dropped. It reconnects and refetches when it can. */
   #write(socket: WebSocket, text: string): void {
-    if (socket.bufferedAmount > this.ctx.limits.socketBacklogBytes) socket.terminate();
-    else socket.send(text);
+    if (socket.bufferedAmount > this.ctx.limits.socketBacklogBytes) return socket.terminate();
+    // Events that arrive together leave in one packet, so the busier the server, the less each costs.
+    const connection = this.#connections.get(socket);
+    if (connection?.writableCorked === 0) {
+      connection.cork();
+      process.nextTick(() => connection.uncork());
+    }
+    socket.send(text);
   }
 }

@@ -36,7 +36,8 @@ export function realtimeRoutes(app: Api, ctx: Context): void {
     handler() {
       throw new Refusal('invalid', 'Open this address as a WebSocket.');
     },
-    wsHandler(socket, { ip }) {
+    wsHandler(socket, { ip, socket: connection }) {
+      audience.admit(socket, connection);
       socket.on('close', () => countSocket(ip, -1));
       if (countSocket(ip, 1) <= ctx.limits.ipSockets) attend(socket, audience, ctx);
       else socket.close(CLOSE.tryAgainLater, 'Too many sockets from this address');

@@ -59,12 +59,14 @@ create unique index one_open_report_a_pet on dogs (created_by, owner_pet_id)
   where kind = 'missingPet' and found_at is null and died_at is null and withdrawn_at is null;
 create index dogs_of_creator on dogs (created_by, kind, created_at);
 
-create index missing_feed on dogs (last_seen_at, id) where status = 'missing';
+-- A feed's index holds all that its filters read, so a dog that is passed by costs no visit to its row.
+create index missing_feed on dogs (last_seen_at, id, lng, lat) where status = 'missing';
 create index missing_by_barangay on dogs using gin (trail_barangays) with (fastupdate = off)
   where status = 'missing';
 create index missing_by_place on dogs using gist (point(lng, lat)) where status = 'missing';
 
-create index stray_feed on dogs (last_activity_at, id) where status in ('active', 'found');
+create index stray_feed on dogs (last_activity_at, id, lng, lat, found_at)
+  where status in ('active', 'found');
 create index stray_feed_by_barangay on dogs (barangay_code, last_activity_at, id)
   where status in ('active', 'found');
 create index dogs_by_place on dogs using gist (point(lng, lat))

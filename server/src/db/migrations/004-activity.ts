@@ -71,12 +71,16 @@ create function summarise_dog() returns trigger language plpgsql as $$
 declare
   stored dogs;
   dog dogs;
+  author_left boolean := new.created_by is null and old.created_by is not null;
 begin
+  -- When an account is deleted, only a quoted note has an author to lose.
+  if author_left and new.note is null then return null; end if;
+
   select * into stored from dogs where id = new.dog_id for no key update;
   dog := stored;
 
   -- A neighbour who deletes their account still counts as one.
-  if new.created_by is not null or old.created_by is null then
+  if not author_left then
     if old.public then dog := count_entry(dog, old, -1); end if;
     if new.public then dog := count_entry(dog, new, 1); end if;
   end if;

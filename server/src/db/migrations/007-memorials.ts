@@ -29,6 +29,12 @@ create index memorials_of_author on memorials (created_by);
 create index deceased_dogs on dogs (died_at, id) include (search_name) where status = 'deceased';
 create index deceased_by_barangay on dogs (barangay_code, died_at, id) where status = 'deceased';
 
+-- Every run of three letters. A name that holds a text has all of that text's pieces.
+create function pieces_of(name text) returns text[] language sql immutable parallel safe
+  return array(select substr(name, start, 3) from generate_series(1, length(name) - 2) start);
+create index deceased_by_name on dogs using gin (pieces_of(search_name)) with (fastupdate = off)
+  where status = 'deceased';
+
 -- A deleted remembrance stays without its text, so that no resend revives it.
 create table remembrances (
   id uuid primary key,
