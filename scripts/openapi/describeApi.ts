@@ -16,15 +16,16 @@ import manifest from '../../package.json';
 import { describeRoute, nameRecords } from './describeRoute';
 
 /** The server is never started, so it needs none of its adapters. */
-async function listRoutes(): Promise<GuardedRoute[]> {
+export async function listRoutes(): Promise<GuardedRoute[]> {
   const parts = {
     database: openDatabase(''),
     limits: PRODUCTION_LIMITS,
     site: { publicUrl: 'https://kapitaso.example' },
+    webDir: import.meta.dirname,
   };
   const { app, routes } = await buildServer(parts as ServerParts);
   await app.after();
-  return routes.filter(({ method, schema }) => method !== 'HEAD' && !schema?.hide);
+  return routes.filter(({ method }) => method !== 'HEAD');
 }
 
 /**
@@ -56,7 +57,8 @@ export async function describeApi(): Promise<string> {
   });
 
   for (const route of await listRoutes()) {
-    const { method, url } = route;
+    const { method, url, schema } = route;
+    if (schema?.hide) continue;
     outline.route({ method, url, schema: describeRoute(route), handler: () => undefined });
   }
   await outline.ready();
