@@ -10,8 +10,9 @@ import { buildPageAssets } from './assets/pages';
 const folder = (name: string): string =>
   fileURLToPath(new URL(`../mobile/assets/${name}`, import.meta.url));
 
+// First, since pictures are lettered from these files.
+await buildFonts(folder('fonts'));
 await Promise.all([
-  buildFonts(folder('fonts')),
   buildIcons(folder('fonts')),
   buildBrand(folder('brand')),
   buildMarkers(folder('markers')),
