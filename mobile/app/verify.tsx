@@ -20,10 +20,11 @@ const isDeadLink = (error: unknown): boolean =>
 
 function OpenedLink({ token }: { token: string }): ReactElement {
   const { t } = useTranslation();
-  const owner = useLinkOwner(token);
   const account = useAccount();
   const signedIn = useIsSignedIn();
   const proof = useSignInProof();
+  // Signing in reloads every reply, and by then the link is spent.
+  const owner = useLinkOwner(token, proof.isIdle || proof.isError);
   const { returnTo } = useSignInProgress();
   // In a browser, the tab that asked carries on by itself.
   const leave = useGoBack(Platform.OS === 'web' ? '/' : (returnTo ?? '/'));

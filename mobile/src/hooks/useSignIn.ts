@@ -38,10 +38,11 @@ export function useSignInProof(): UseMutationResult<void, Error, SignInProof> {
   });
 }
 
-export function useLinkOwner(token: string): UseQueryResult<LinkOwner> {
+export function useLinkOwner(token: string, enabled: boolean): UseQueryResult<LinkOwner> {
   return useQuery({
     queryKey: ['signInLink', token],
     queryFn: () => fetchLinkOwner(token),
+    enabled,
     gcTime: 0,
     meta: { unsaved: true },
   });
