@@ -84,6 +84,8 @@ export const size = {
   tabBar: 60,
   /** The phone-width column in a wide browser window. */
   column: 460,
+  /** Under this height, pictures give way to words. */
+  shortScreen: 720,
   /** Room at the foot of a tab's list for the floating Tag button. */
   floatingClearance: 88,
 } as const;

@@ -38,9 +38,9 @@ test('what a user typed stays as typed inside a string', () => {
 
 test.each([
   ['2027-01-08T12:00:30', 'just now', 'ngayon lang'],
-  ['2027-01-08T11:15:00', '45 min ago', '45 min nakaraan'],
-  ['2027-01-08T09:50:00', '2 h ago', '2 oras nakaraan'],
-  ['2027-01-05T09:00:00', '3 d ago', '3 araw nakaraan'],
+  ['2027-01-08T11:15:00', '45 min ago', '45 min na'],
+  ['2027-01-08T09:50:00', '2 h ago', '2 oras na'],
+  ['2027-01-05T09:00:00', '3 d ago', '3 araw na'],
   ['2026-11-02', 'Nov 2, 2026', 'Nob 2, 2026'],
 ])('%s is "%s" and "%s"', (moment, ...words) => {
   const now = new Date(2027, 0, 8, 12);

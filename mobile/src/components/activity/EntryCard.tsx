@@ -23,7 +23,7 @@ import { useTimeWords } from '@/hooks/useTimeWords';
 
 const LOOKS: Record<ActivityType, { icon: IconName; tone: Tone }> = {
   tagNote: { icon: 'chatbubble-ellipses', tone: 'primary' },
-  feeding: { icon: 'restaurant', tone: 'good' },
+  feeding: { icon: 'bowl', tone: 'good' },
   vetVisit: { icon: 'medkit', tone: 'good' },
   sighting: { icon: 'eye', tone: 'primary' },
   named: { icon: 'ribbon', tone: 'accent' },

@@ -19,7 +19,7 @@ export function FeedingRunCard({
   return (
     <Card role="article">
       <ListRow
-        icon="restaurant"
+        icon="bowl"
         tone="good"
         title={t('activity.fedTimes', { times: run.entries.length })}
         subtitle={[...new Set([clock(run.oldest.at), clock(run.newest.at)])].join(' – ')}

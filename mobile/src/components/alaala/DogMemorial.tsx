@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/frame/Screen';
+import { reportChoice } from '@/components/profile/concerns';
 import { PostOptions } from '@/components/reports/PostOptions';
 import { AwaitingReply } from '@/components/ui/AwaitingReply';
 import { Dialog } from '@/components/ui/Dialog';
@@ -75,12 +76,7 @@ export function DogMemorial({ dog }: { dog: Profile }): ReactElement {
           subtitle: t('alaala.aliveHint'),
           onPress: () => router.push(`/dogs/${id}/report?alive=true`),
         },
-    {
-      icon: 'flag-outline',
-      tone: 'missing',
-      title: t('profile.report'),
-      onPress: () => router.push(`/dogs/${id}/report`),
-    },
+    reportChoice(t, id),
   ];
 
   return (

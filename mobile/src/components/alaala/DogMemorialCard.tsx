@@ -31,7 +31,7 @@ export const DogMemorialCard = memo(function DogMemorialCard({
             }
           />
           {life.feedings > 0 && (
-            <Fact icon="restaurant" text={t('alaala.life.fed', { times: times(life.feedings) })} />
+            <Fact icon="bowl" text={t('alaala.life.fed', { times: times(life.feedings) })} />
           )}
         </>
       }

@@ -37,7 +37,7 @@ export function PetMemorial({ pet, farewell }: PetMemorialProps): ReactElement {
     { icon: 'pencil', title: t('pets.editTitle'), onPress: () => router.push(`/pets/${id}/edit`) },
     { icon: 'arrow-undo', title: t('alaala.undo.choice'), onPress: () => setOpen('undo') },
     {
-      icon: 'trash-outline',
+      icon: 'trash',
       tone: 'missing',
       title: t('pets.delete'),
       onPress: () => setOpen('delete'),

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { brand, corner, space } from '@/design/tokens';
+import { brand, corner, size, space } from '@/design/tokens';
 import type { Epitaph } from '@/i18n/lifeWords';
 
 import { Candle } from './Candle';
@@ -14,7 +14,6 @@ import { Niche } from './Niche';
 import { Ornament } from './Ornament';
 
 const PORTRAIT_WIDTH = 176;
-const SHORT_SCREEN = 720;
 
 interface ShrineProps {
   epitaph: Epitaph;
@@ -30,7 +29,7 @@ export function Shrine({ epitaph, occasion, lit, children }: ShrineProps): React
   const { t } = useTranslation();
   const focused = useIsFocused();
   // On a short phone, the start of the story still shows under the candle.
-  const scale = useWindowDimensions().height < SHORT_SCREEN ? 0.8 : 1;
+  const scale = useWindowDimensions().height < size.shortScreen ? 0.8 : 1;
   const { name, photo, dates, place } = epitaph;
   return (
     <View style={styles.ground}>

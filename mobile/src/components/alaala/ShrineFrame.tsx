@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePageTitle } from '@/components/frame/usePageTitle';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuSheet, type MenuChoice } from '@/components/ui/MenuSheet';
 import { Row } from '@/components/ui/Stack';
@@ -32,6 +33,7 @@ export function ShrineFrame({ name, menu, onShare, children }: ShrineFrameProps)
   const focused = useIsFocused();
   const [scrolled, setScrolled] = useState(false);
   const [menuOpen, setMenuOpen] = useState(false);
+  usePageTitle(name);
 
   return (
     <View style={[styles.night, { paddingTop: top }]}>

@@ -15,7 +15,7 @@ const ICONS: Record<Chapter['kind'], IconName> = {
   tagged: 'paw',
   lost: 'search',
   named: 'ribbon',
-  fed: 'restaurant',
+  fed: 'bowl',
   vet: 'medkit',
   found: 'home',
   passed: 'moon',

@@ -9,7 +9,7 @@ import type { Tone } from '@/design/tokens';
 
 const BADGES: Record<Condition, { icon: IconName; tone: Tone }> = {
   injured: { icon: 'bandage', tone: 'accent' },
-  thin: { icon: 'restaurant', tone: 'accent' },
+  thin: { icon: 'bowl', tone: 'accent' },
   mange: { icon: 'medkit', tone: 'accent' },
   pregnant: { icon: 'heart', tone: 'primary' },
   nursing: { icon: 'heart', tone: 'primary' },

@@ -58,7 +58,7 @@ export function DogCardFoot({ dog }: { dog: MaybePending<Dog> }): ReactElement |
       <Button
         small
         look="secondary"
-        icon="restaurant"
+        icon="bowl"
         label={t('activity.iFed')}
         aria-label={t('activity.iFedDog', { name: dog.name ?? t('dog.unnamed') })}
         onPress={() => log({ type: 'feeding' })}

@@ -10,8 +10,7 @@ export function FollowButton({ dog }: { dog: Profile }): ReactElement {
   const { busy, toggle } = useFollowing(dog);
   return (
     <Button
-      small
-      fill
+      stacked
       look={dog.following ? 'good' : 'secondary'}
       icon={dog.following ? 'checkmark' : 'notifications'}
       label={t(dog.following ? 'following.following' : 'following.follow')}

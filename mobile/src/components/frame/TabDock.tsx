@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +16,8 @@ const TABS = [
   { name: 'pets', icon: 'heart', restingIcon: 'heart-outline' },
   { name: 'alaala', icon: 'flame', restingIcon: 'flame-outline' },
 ] as const;
+
+export const useDockHeight = (): number => size.tabBar + useSafeAreaInsets().bottom;
 
 function Tabs({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +48,7 @@ function Tabs({ state, navigation, insets }: BottomTabBarProps): ReactElement {
                 variant={selected ? 'badge' : 'caption'}
                 colour={colour}
                 maxFontSizeMultiplier={1.15}
+                style={styles.label}
                 centred
               >
                 {t(`common.tabs.${name}`)}
@@ -70,6 +74,7 @@ const useStyles = themedStyles((colours) => ({
   ground: { backgroundColor: colours.page },
   dock: {
     flexDirection: 'row',
+    overflow: 'hidden',
     backgroundColor: colours.card,
     borderTopLeftRadius: corner.card,
     borderTopRightRadius: corner.card,
@@ -82,5 +87,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: corner.card,
     overflow: 'hidden',
   },
+  // "Mga Aspin Ko" borrows room from its short neighbours, and so stays on one line.
+  label: { width: '130%', pointerEvents: 'none' },
   lit: { backgroundColor: colours.primarySoft },
 }));

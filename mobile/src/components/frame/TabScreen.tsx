@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InboxBell } from '@/components/inbox/InboxBell';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Logo } from '@/components/ui/Logo';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useToastsAbove } from '@/components/ui/toastFloor';
 import { themedStyles } from '@/design/theme';
-import { corner, shadow, space } from '@/design/tokens';
+import { space } from '@/design/tokens';
 import { useIsSignedIn } from '@/stores/session';
 
 import { SignalStrip } from './SignalStrip';
+import { useDockHeight } from './TabDock';
+import { TagButton } from './TagButton';
 import { TopBand } from './TopBar';
+import { usePageTitle } from './usePageTitle';
 
 interface TabScreenProps {
   title: string;
@@ -26,6 +29,8 @@ export function TabScreen({ title, withTagButton, children }: TabScreenProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   const signedIn = useIsSignedIn();
+  const keepToastsAbove = useToastsAbove(useDockHeight() + (withTagButton ? space.lg : 0));
+  usePageTitle(title);
   return (
     <View style={styles.page}>
       <TopBand>
@@ -45,28 +50,14 @@ export function TabScreen({ title, withTagButton, children }: TabScreenProps): R
       </TopBand>
       <SignalStrip />
       <View style={styles.page}>{children}</View>
-      {withTagButton && (
-        <Button
-          look="accent"
-          icon="camera"
-          label={t('tagging.title')}
-          onPress={() => router.navigate('/tag')}
-          style={styles.tag}
-        />
-      )}
+      <View onLayout={keepToastsAbove} style={styles.floating}>
+        {withTagButton && <TagButton />}
+      </View>
     </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
   page: { flex: 1, backgroundColor: colours.page },
-  tag: {
-    position: 'absolute',
-    right: space.lg,
-    bottom: space.lg,
-    minHeight: 54,
-    paddingHorizontal: 20,
-    borderRadius: corner.pill,
-    boxShadow: shadow.floating,
-  },
+  floating: { position: 'absolute', right: space.lg, bottom: space.lg },
 }));

@@ -10,6 +10,8 @@ import { themedStyles } from '@/design/theme';
 import { brand, size, space } from '@/design/tokens';
 import { useGoBack } from '@/hooks/useGoBack';
 
+import { usePageTitle } from './usePageTitle';
+
 /** The band under the status bar. `clear` lets a photo show through it. */
 export function TopBand({
   clear,
@@ -46,6 +48,7 @@ export interface TopBarProps {
 export function TopBar({ title, backTo, onBack, action }: TopBarProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack(backTo);
+  usePageTitle(title);
   return (
     <TopBand>
       <IconButton
@@ -56,7 +59,7 @@ export function TopBar({ title, backTo, onBack, action }: TopBarProps): ReactEle
       />
       <Text
         role="heading"
-        variant={title.length > 20 ? 'subheading' : 'heading'}
+        variant={title.length > 17 ? 'subheading' : 'heading'}
         numberOfLines={2}
         centred
         fill

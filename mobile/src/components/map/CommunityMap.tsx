@@ -4,11 +4,13 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useDockHeight } from '@/components/frame/TabDock';
 import { DogMap } from '@/components/place/DogMap';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
+import { useToastsAbove } from '@/components/ui/toastFloor';
 import { corner, shadow, size, space } from '@/design/tokens';
 import { widthOf } from '@/domain/mapAreas';
 import { closerView, countTogether, gatherPacks, type Headcount } from '@/domain/packs';
@@ -27,6 +29,7 @@ import { NoDogsCard } from './NoDogsCard';
 import { PinRow } from './PinRow';
 
 const NEIGHBOURHOOD_RADIUS_M = 400;
+const CARD_BOTTOM = size.floatingClearance - space.xs;
 
 export function CommunityMap({ link }: { link: DogLink }): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +43,7 @@ export function CommunityMap({ link }: { link: DogLink }): ReactElement {
   const { chosen, trail, choose } = useChosenDog(markers.pins, link, { view, show });
   const location = useMyLocation((point) => show(bboxAround(point, NEIGHBOURHOOD_RADIUS_M)));
 
+  const keepToastsAbove = useToastsAbove(useDockHeight() + CARD_BOTTOM);
   const fingersAcross = Math.min(useWindowDimensions().width, size.column) / size.touch;
   // Rounded, since a phone's map reports a slightly different width after every pan.
   const reach = Number((widthOf(view) / fingersAcross).toPrecision(2));
@@ -109,7 +113,7 @@ export function CommunityMap({ link }: { link: DogLink }): ReactElement {
           </Card>
         )}
       </Column>
-      <Column aria-live="polite" style={[styles.overlay, styles.bottom]}>
+      <Column aria-live="polite" onLayout={keepToastsAbove} style={[styles.overlay, styles.bottom]}>
         {chosen && (
           <Column style={styles.preview}>
             <PinRow
@@ -139,7 +143,7 @@ export function CommunityMap({ link }: { link: DogLink }): ReactElement {
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', left: space.lg, right: space.lg, pointerEvents: 'box-none' },
   top: { top: space.md },
-  bottom: { bottom: size.floatingClearance - space.xs },
+  bottom: { bottom: CARD_BOTTOM },
   controls: { justifyContent: 'space-between', pointerEvents: 'box-none' },
   preview: { borderRadius: corner.card, boxShadow: shadow.floating },
 });

@@ -1,7 +1,7 @@
 import type { Dog } from '@kapitaso/contract/dogs';
 import type { ReactElement } from 'react';
 
-import { Fact } from '@/components/ui/Fact';
+import { Marks } from '@/components/dog/Marks';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
@@ -11,7 +11,7 @@ export function PetDescription({ pet }: { pet: Pick<Dog, 'description' | 'marks'
       <Text variant="prose" selectable>
         {pet.description}
       </Text>
-      {pet.marks ? <Fact icon="finger-print" text={pet.marks} /> : null}
+      <Marks marks={pet.marks} />
     </Column>
   );
 }

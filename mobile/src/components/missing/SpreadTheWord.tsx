@@ -14,14 +14,14 @@ interface SpreadTheWordProps {
   onUpdate: () => void;
 }
 
-const LOOK = { small: true, fill: true, look: 'secondary' } as const;
+const LOOK = { stacked: true, look: 'secondary' } as const;
 
 export function SpreadTheWord({ dog, message, onUpdate }: SpreadTheWordProps): ReactElement {
   const { t } = useTranslation();
   const share = useShareDog(dog.id, message);
   const openPoster = usePoster(dog.id);
   return (
-    <Row wrap>
+    <Row align="stretch">
       <Button {...LOOK} icon="share-social" label={t('missing.shareLink')} onPress={share} />
       <Button {...LOOK} icon="print" label={t('missing.poster')} onPress={openPoster} />
       {dog.mine ? (

@@ -2,6 +2,7 @@ import type { Profile } from '@kapitaso/contract/dogs';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { deathChoice, reportChoice } from '@/components/profile/concerns';
 import type { MenuChoice } from '@/components/ui/MenuSheet';
 import { useOwnPet } from '@/stores/private/pets';
 
@@ -14,7 +15,7 @@ export function useMissingMenu(
   const isHome = status === 'found';
   const ownerChoices: MenuChoice[] = [
     isHome && {
-      icon: 'megaphone-outline',
+      icon: 'megaphone',
       title: t('missing.update.post'),
       onPress: () => open('update'),
     },
@@ -25,17 +26,13 @@ export function useMissingMenu(
         onPress: () => router.push(`/pets/${pet.id}/missing`),
       },
     {
-      icon: 'create-outline',
+      icon: 'create',
       title: t('missing.correct.title'),
       onPress: () => router.push(`/dogs/${id}/correct`),
     },
+    deathChoice(t, id),
     {
-      icon: 'flame-outline',
-      title: t('profile.markDeceased'),
-      onPress: () => router.push(`/dogs/${id}/farewell`),
-    },
-    {
-      icon: 'trash-outline',
+      icon: 'trash',
       tone: 'missing',
       title: t('missing.withdraw.action'),
       onPress: () => open('withdraw'),
@@ -45,15 +42,10 @@ export function useMissingMenu(
     ...(mine ? ownerChoices : []),
     !mine &&
       status === 'missing' && {
-        icon: 'restaurant',
+        icon: 'bowl',
         title: t('activity.logCare'),
         onPress: () => open('care'),
       },
-    {
-      icon: 'flag-outline',
-      tone: 'missing',
-      title: t('profile.report'),
-      onPress: () => router.push(`/dogs/${id}/report`),
-    },
+    reportChoice(t, id),
   ];
 }

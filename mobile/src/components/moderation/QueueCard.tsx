@@ -20,7 +20,7 @@ import { ReportDetails } from './ReportDetails';
 const BUTTONS = {
   dismiss: { look: 'secondary', icon: 'checkmark' },
   restore: { look: 'good', icon: 'arrow-undo' },
-  hide: { look: 'missing', icon: 'eye-off-outline' },
+  hide: { look: 'missing', icon: 'eye-off' },
 } as const;
 
 interface QueueCardProps {

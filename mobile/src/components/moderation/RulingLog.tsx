@@ -10,10 +10,10 @@ import { useTimeWords } from '@/hooks/useTimeWords';
 import { ModerationList } from './ModerationList';
 
 const LOOKS: Record<RulingRecord['action'], Pick<ListRowProps, 'icon' | 'tone'>> = {
-  hide: { icon: 'eye-off-outline', tone: 'accent' },
+  hide: { icon: 'eye-off', tone: 'accent' },
   restore: { icon: 'arrow-undo', tone: 'good' },
   dismiss: { icon: 'checkmark', tone: 'primary' },
-  remove: { icon: 'trash-outline', tone: 'missing' },
+  remove: { icon: 'trash', tone: 'missing' },
   ban: { icon: 'hand-left', tone: 'missing' },
 };
 

@@ -1,17 +1,17 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
+import { PhotoCaption } from '@/components/ui/PhotoCaption';
 import { PhotoViewer } from '@/components/ui/PhotoViewer';
 import { Pill } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { brand, size, space } from '@/design/tokens';
+import { size } from '@/design/tokens';
 import type { PrivatePet } from '@/domain/pets';
 
 import { PetAvatar } from './PetAvatar';
@@ -74,28 +74,12 @@ export function PetPortrait({ pet, onAddPhoto }: PetPortraitProps): ReactElement
       <Touchable aria-label={t('dog.photoOf', { name: pet.name })} onPress={() => setViewing(true)}>
         <Photo photo={pet.photo} size="card" style={{ height }} />
       </Touchable>
-      <LinearGradient
-        colors={[brand.clear, brand.scrim, brand.photoShade]}
-        locations={[0, 0.55, 1]}
-        style={styles.caption}
-      >
+      <PhotoCaption>
         <NameAndTraits pet={pet} />
-      </LinearGradient>
+      </PhotoCaption>
       {viewing && (
         <PhotoViewer photos={[pet.photo]} startAt={0} onClose={() => setViewing(false)} />
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  caption: {
-    position: 'absolute',
-    bottom: 0,
-    width: '100%',
-    gap: space.xs,
-    padding: space.md,
-    paddingTop: space.xxl,
-    pointerEvents: 'none',
-  },
-});

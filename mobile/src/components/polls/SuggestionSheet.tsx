@@ -62,7 +62,7 @@ export function SuggestionSheet({ dogId, poll, onClose }: SuggestionSheetProps):
   return (
     <Sheet
       tall
-      title={t('poll.suggest.heading')}
+      title={t('poll.suggest.title')}
       onClose={onClose}
       footer={
         <>

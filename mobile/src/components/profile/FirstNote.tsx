@@ -2,21 +2,15 @@ import type { Profile } from '@kapitaso/contract/dogs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column } from '@/components/ui/Stack';
+import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { usePalette } from '@/design/theme';
-import { corner } from '@/design/tokens';
 import { useTimeWords } from '@/hooks/useTimeWords';
 
 export function FirstNote({ note }: { note: NonNullable<Profile['firstNote']> }): ReactElement {
   const { t } = useTranslation();
   const { date } = useTimeWords();
   return (
-    <Column
-      gap="xs"
-      pad="lg"
-      style={{ borderRadius: corner.card, backgroundColor: usePalette().primarySoft }}
-    >
+    <Card gap="xs" pad="lg">
       <Text variant="overline" colour="primary">
         {t('profile.firstNote')}
       </Text>
@@ -25,6 +19,6 @@ export function FirstNote({ note }: { note: NonNullable<Profile['firstNote']> })
         variant="caption"
         colour="muted"
       >{`${note.by ?? t('common.communityMember')} · ${date(note.at)}`}</Text>
-    </Column>
+    </Card>
   );
 }

@@ -8,7 +8,9 @@ import { Timeline } from '@/components/activity/Timeline';
 import { StatusPill } from '@/components/dog/StatusPill';
 import { SignalStrip } from '@/components/frame/SignalStrip';
 import { TopBand } from '@/components/frame/TopBar';
+import { usePageTitle } from '@/components/frame/usePageTitle';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { MenuSheet, type MenuChoice } from '@/components/ui/MenuSheet';
 import { Notice } from '@/components/ui/Notice';
 import { PinnedBar } from '@/components/ui/PinnedBar';
@@ -20,6 +22,7 @@ import type { MaybePending } from '@/domain/outbox/pending';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useShareDog } from '@/hooks/useShareDog';
 
+import { deathChoice, reportChoice } from './concerns';
 import { ProfileHero } from './ProfileHero';
 
 interface ProfileFrameProps {
@@ -51,6 +54,7 @@ export function ProfileFrame({
   const heroHeight = Math.min(window.width, size.column, window.height / 2);
   const look = overPhoto ? 'overPhoto' : 'tinted';
   const name = dog.name ?? t('dog.unnamed');
+  usePageTitle(name);
 
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
@@ -94,6 +98,14 @@ export function ProfileFrame({
         <Column gap="lg" pad="lg">
           {dog.pending && <Notice tone="accent" icon="time" text={t('profile.waiting')} />}
           {children}
+          {!dog.pending && (
+            <RowGroup>
+              {dog.kind === 'stray' && (
+                <ListRow {...deathChoice(t, dog.id)} subtitle={t('pets.markPassedHint')} />
+              )}
+              <ListRow {...reportChoice(t, dog.id)} subtitle={t('profile.reportHint')} />
+            </RowGroup>
+          )}
         </Column>
       </Timeline>
       <SignalStrip />

@@ -1,17 +1,19 @@
 import type { Profile } from '@kapitaso/contract/dogs';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { DogPhotoViewer } from '@/components/dog/DogPhotoViewer';
 import { Pager } from '@/components/ui/Pager';
 import { Photo } from '@/components/ui/Photo';
+import { PhotoArrows } from '@/components/ui/PhotoArrows';
+import { PhotoCaption } from '@/components/ui/PhotoCaption';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { brand, space } from '@/design/tokens';
+
+const HAS_MOUSE = Platform.OS === 'web' && matchMedia('(pointer: fine)').matches;
 
 export function ProfileHero({ dog, height }: { dog: Profile; height: number }): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +21,7 @@ export function ProfileHero({ dog, height }: { dog: Profile; height: number }): 
   const [viewing, setViewing] = useState(false);
   const photos = [...new Set([...dog.photoKeys, ...dog.recentPhotoKeys])];
   const total = photos.length;
+  const name = dog.name ?? t('dog.unnamedVote');
   const traits = [
     dog.sex !== 'unknown' && t(`dog.sex.${dog.sex}`),
     dog.colours.map((colour) => t(`dog.colours.${colour}`)).join(', '),
@@ -41,20 +44,16 @@ export function ProfileHero({ dog, height }: { dog: Profile; height: number }): 
           </Touchable>
         ))}
       />
-      <LinearGradient
-        colors={[brand.clear, brand.scrim, brand.photoShade]}
-        locations={[0, 0.6, 1]}
-        style={styles.foot}
-      >
-        <Text role="heading" variant={dog.name ? 'title' : 'heading'} colour="onPhoto">
-          {dog.name ?? t('dog.unnamedVote')}
-        </Text>
+      <PhotoCaption>
         <Row align="flex-end">
-          <Row wrap fill gap="xs">
-            {traits.map((trait) =>
-              trait ? <Pill key={trait} tone="primary" label={trait} /> : null,
-            )}
-          </Row>
+          <Text
+            role="heading"
+            variant={name.length > 16 ? 'heading' : 'title'}
+            colour="onPhoto"
+            fill
+          >
+            {name}
+          </Text>
           {total > 1 && (
             <Pill
               icon="images"
@@ -62,7 +61,15 @@ export function ProfileHero({ dog, height }: { dog: Profile; height: number }): 
             />
           )}
         </Row>
-      </LinearGradient>
+        <Row wrap gap="xs">
+          {traits.map((trait) =>
+            trait ? <Pill key={trait} tone="primary" label={trait} /> : null,
+          )}
+        </Row>
+      </PhotoCaption>
+      {HAS_MOUSE && (
+        <PhotoArrows index={index} total={total} onChange={setIndex} style={styles.arrows} />
+      )}
       {viewing && (
         <DogPhotoViewer
           dogId={dog.id}
@@ -77,14 +84,5 @@ export function ProfileHero({ dog, height }: { dog: Profile; height: number }): 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  foot: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    gap: space.sm,
-    padding: space.lg,
-    paddingTop: 2 * space.xxl,
-    pointerEvents: 'none',
-  },
+  arrows: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 });

@@ -8,32 +8,31 @@ import { CareSheet } from '@/components/activity/CareSheet';
 import { NoteSheet } from '@/components/activity/NoteSheet';
 import { SeenHereSheet } from '@/components/activity/SeenHereSheet';
 import { ReportedDeath } from '@/components/alaala/DeathStanding';
-import { ConditionBadges } from '@/components/dog/ConditionBadges';
-import { LastFed } from '@/components/dog/LastFed';
 import { FollowButton } from '@/components/following/FollowButton';
 import { PollCard } from '@/components/polls/PollCard';
 import { Button } from '@/components/ui/Button';
-import { Fact } from '@/components/ui/Fact';
-import { Column, Row } from '@/components/ui/Stack';
-import { StatTiles } from '@/components/ui/StatTiles';
+import { Row } from '@/components/ui/Stack';
 import { canCorrectName, canCorrectTag } from '@/domain/naming';
 import type { MaybePending } from '@/domain/outbox/pending';
-import { useTimeWords } from '@/hooks/useTimeWords';
+import { useEntryActions } from '@/hooks/useEntryActions';
 import { placeName } from '@/i18n/placeWords';
 
+import { CareFigures } from './CareFigures';
+import { deathChoice, reportChoice } from './concerns';
 import { FirstNote } from './FirstNote';
 import { MiniMap } from './MiniMap';
 import { ProfileFrame } from './ProfileFrame';
+import { StrayToday } from './StrayToday';
 
 const SHEETS = { care: CareSheet, note: NoteSheet, seen: SeenHereSheet };
 const MAP_RADIUS_M = 120;
 
 export function StrayProfile({ dog }: { dog: MaybePending<Profile> }): ReactElement {
   const { t } = useTranslation();
-  const { date } = useTimeWords();
+  const { log } = useEntryActions(dog);
   const [sheet, setSheet] = useState<keyof typeof SHEETS | null>(null);
   const OpenSheet = sheet && SHEETS[sheet];
-  const { id, name, lat, lng, life } = dog;
+  const { id, name, lat, lng } = dog;
   const place = placeName(dog);
 
   return (
@@ -45,36 +44,26 @@ export function StrayProfile({ dog }: { dog: MaybePending<Profile> }): ReactElem
         }
         menu={[
           canCorrectTag(dog) && {
-            icon: 'create-outline',
+            icon: 'create',
             title: t(
               canCorrectName(dog) ? 'tagCorrection.nameAndDetails' : 'tagCorrection.details',
             ),
             onPress: () => router.push(`/dogs/${id}/edit`),
           },
-          {
-            icon: 'flame-outline',
-            title: t('profile.markDeceased'),
-            onPress: () => router.push(`/dogs/${id}/farewell`),
-          },
-          {
-            icon: 'flag-outline',
-            tone: 'missing',
-            title: t('profile.report'),
-            onPress: () => router.push(`/dogs/${id}/report`),
-          },
+          deathChoice(t, id),
+          reportChoice(t, id),
         ]}
         footer={
-          <Row>
+          <Row align="stretch">
             <Button
               fill
               look="secondary"
-              icon="chatbubble-ellipses"
               label={t('activity.addNote')}
               onPress={() => setSheet('note')}
             />
             <Button
               fill
-              icon="restaurant"
+              icon="heart"
               label={t('activity.logCare')}
               onPress={() => setSheet('care')}
             />
@@ -82,20 +71,18 @@ export function StrayProfile({ dog }: { dog: MaybePending<Profile> }): ReactElem
         }
       >
         <ReportedDeath dog={dog} />
-        <PollCard dog={dog} />
-        <Column gap="sm">
-          <ConditionBadges conditions={dog.conditions} />
-          <LastFed at={dog.lastFedAt} />
-          {dog.marks ? <Fact icon="finger-print" text={dog.marks} /> : null}
-          <Fact
-            icon="calendar-outline"
-            text={t('profile.knownSince', { date: date(dog.createdAt) })}
-          />
-        </Column>
-        <Row>
+        {!name && <PollCard dog={dog} />}
+        <StrayToday dog={dog} />
+        <Row align="stretch">
           <Button
-            small
-            fill
+            stacked
+            look="secondary"
+            icon="bowl"
+            label={t('activity.iFed')}
+            onPress={() => log({ type: 'feeding' })}
+          />
+          <Button
+            stacked
             look="secondary"
             icon="eye"
             label={t('activity.seenHere')}
@@ -103,24 +90,9 @@ export function StrayProfile({ dog }: { dog: MaybePending<Profile> }): ReactElem
           />
           {!dog.pending && <FollowButton dog={dog} />}
         </Row>
-        <StatTiles
-          stats={[
-            {
-              icon: 'restaurant',
-              tone: 'good',
-              value: String(life.feedings),
-              label: t('profile.feedings'),
-            },
-            { icon: 'medkit', value: String(life.vetVisits), label: t('profile.vetVisits') },
-            {
-              icon: 'people',
-              tone: 'accent',
-              value: String(life.carers),
-              label: t('profile.carers'),
-            },
-          ]}
-        />
         {dog.firstNote && <FirstNote note={dog.firstNote} />}
+        <CareFigures life={dog.life} />
+        {name ? <PollCard dog={dog} /> : null}
         <MiniMap
           dog={dog}
           initialArea={bboxAround(dog, MAP_RADIUS_M)}

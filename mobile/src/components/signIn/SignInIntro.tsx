@@ -5,6 +5,7 @@ import { Illustration, type PictureName } from '@/components/ui/Illustration';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/design/tokens';
+import { size } from '@/design/tokens';
 
 interface SignInIntroProps {
   picture: PictureName;
@@ -13,13 +14,11 @@ interface SignInIntroProps {
   email?: string;
 }
 
-const SHORT_SCREEN = 700;
-
 export function SignInIntro({ picture, title, body, email }: SignInIntroProps): ReactElement {
   const { height } = useWindowDimensions();
   return (
     <Column gap="xs">
-      <Illustration name={picture} width={height < SHORT_SCREEN ? 150 : 230} />
+      <Illustration name={picture} width={height < size.shortScreen ? 150 : 230} />
       <Text role="heading" variant="heading" centred style={{ marginTop: space.xs }}>
         {title}
       </Text>

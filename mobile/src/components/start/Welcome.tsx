@@ -1,8 +1,12 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePageTitle } from '@/components/frame/usePageTitle';
+import { Banderitas } from '@/components/ui/Banderitas';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
@@ -11,9 +15,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Pager } from '@/components/ui/Pager';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useToastsAbove } from '@/components/ui/toastFloor';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/design/theme';
-import { corner, size, space } from '@/design/tokens';
+import { brand, corner, size, space } from '@/design/tokens';
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePublicUrl } from '@/hooks/useServerInfo';
 import { openOutside } from '@/platform/links';
@@ -35,12 +40,17 @@ export function Welcome({
   const language = useLanguage();
   const [shown, setShown] = useState(0);
   const otherLanguage = language === 'en' ? 'fil' : 'en';
+  const focused = useIsFocused();
+  const tall = useWindowDimensions().height >= size.shortScreen;
+  const keepToastsAbove = useToastsAbove();
+  usePageTitle(t('common.appName'));
 
   return (
-    <Column fill style={{ paddingTop: insets.top + space.sm, paddingBottom: insets.bottom }}>
+    <Column fill style={{ paddingTop: insets.top + space.sm, backgroundColor: brand.teal }}>
+      {focused && <StatusBar style="light" />}
       <Row style={styles.inset}>
         <Logo />
-        <Text variant="heading" colour="primary" fill>
+        <Text variant="heading" colour="onPhoto" fill>
           {t('common.appName')}
         </Text>
         <Chip
@@ -63,6 +73,7 @@ export function Welcome({
           </Touchable>
         ))}
       </Row>
+      {tall && <Banderitas colours={[brand.mango, brand.white, brand.missing]} />}
       <Pager
         index={shown}
         onChange={setShown}
@@ -70,7 +81,10 @@ export function Welcome({
           <WelcomeSlide key={slide} slide={slide} />
         ))}
       />
-      <Column style={[styles.inset, { paddingTop: space.sm }]}>
+      <Column
+        onLayout={keepToastsAbove}
+        style={[styles.inset, styles.foot, { paddingBottom: insets.bottom + space.xs }]}
+      >
         <Column gap="sm">
           {expired ? (
             <Notice role="alert" text={t('start.expired')} />
@@ -102,6 +116,7 @@ export function Welcome({
 const useStyles = themedStyles((colours) => ({
   inset: { paddingHorizontal: space.xl },
   target: { minHeight: size.touch, justifyContent: 'center' },
-  bar: { height: 4, borderRadius: corner.pill, backgroundColor: colours.border },
-  reached: { backgroundColor: colours.primary },
+  bar: { height: 4, borderRadius: corner.pill, backgroundColor: brand.veil },
+  reached: { backgroundColor: brand.mango },
+  foot: { gap: space.xs, backgroundColor: colours.page },
 }));

@@ -6,41 +6,45 @@ import { Icon } from '@/components/ui/Icon';
 import { Illustration } from '@/components/ui/Illustration';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { size, space } from '@/design/tokens';
+import { themedStyles } from '@/design/theme';
+import { corner, size, space } from '@/design/tokens';
 
 export const SLIDES = ['welcome', 'homecoming', 'remembrance'] as const;
 
 const LINES = ['first', 'second', 'third'] as const;
-/** What the header, the words and the Start button take; the picture gets the rest. */
-const HEIGHT_AROUND_PICTURE = 470;
 
 export function WelcomeSlide({ slide }: { slide: (typeof SLIDES)[number] }): ReactElement {
   const { t } = useTranslation();
-  const window = useWindowDimensions();
-  const widest = Math.min(window.width, size.column) - 2 * space.xl;
-  const width = Math.max(180, Math.min(widest, ((window.height - HEIGHT_AROUND_PICTURE) * 4) / 3));
+  const styles = useStyles();
+  const short = useWindowDimensions().height < size.shortScreen;
   return (
-    <ScrollView
-      tabIndex={0}
-      contentContainerStyle={{
-        flexGrow: 1,
-        justifyContent: 'center',
-        gap: space.lg,
-        paddingHorizontal: space.xl,
-      }}
-    >
-      <Illustration name={slide} width={width} />
-      <Text role="heading" variant="title" centred>
-        {t(`start.${slide}.title`)}
-      </Text>
-      <Column gap="sm" style={{ alignSelf: 'center', maxWidth: '100%' }}>
-        {LINES.map((line) => (
-          <Row key={line} align="flex-start">
-            <Icon name="checkmark-circle" size={20} colour="good" />
-            <Text>{t(`start.${slide}.${line}`)}</Text>
-          </Row>
-        ))}
+    <ScrollView tabIndex={0} bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
+      <Column pad={short ? 'md' : 'lg'} style={styles.picture}>
+        <Illustration name={slide} width="fill" />
+      </Column>
+      <Column gap={short ? 'md' : 'lg'} pad={short ? 'lg' : 'xl'} style={styles.words}>
+        <Text role="heading" variant={short ? 'heading' : 'title'} centred>
+          {t(`start.${slide}.title`)}
+        </Text>
+        <Column gap={short ? 'sm' : 'md'} style={styles.lines}>
+          {LINES.map((line) => (
+            <Row key={line} align="flex-start">
+              <Icon name="checkmark-circle" size={20} colour="good" />
+              <Text>{t(`start.${slide}.${line}`)}</Text>
+            </Row>
+          ))}
+        </Column>
       </Column>
     </ScrollView>
   );
 }
+
+const useStyles = themedStyles((colours) => ({
+  picture: { flexGrow: 1, minHeight: 120, paddingTop: 0 },
+  words: {
+    backgroundColor: colours.page,
+    borderTopLeftRadius: corner.sheet,
+    borderTopRightRadius: corner.sheet,
+  },
+  lines: { alignSelf: 'center', maxWidth: '100%' },
+}));

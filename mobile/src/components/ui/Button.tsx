@@ -29,6 +29,8 @@ export interface ButtonProps {
   small?: boolean;
   /** Shares a row with other buttons. */
   fill?: boolean;
+  /** The icon over the label, so that three fit in a row in any language. */
+  stacked?: boolean;
   busy?: boolean;
   disabled?: boolean;
   'aria-label'?: string;
@@ -42,6 +44,7 @@ export function Button({
   icon,
   small,
   fill,
+  stacked,
   busy,
   disabled,
   style,
@@ -58,6 +61,7 @@ export function Button({
         styles.button,
         small && styles.small,
         fill && styles.fill,
+        stacked && styles.stacked,
         ground && { backgroundColor: colours[ground] },
         style,
       ]}
@@ -68,7 +72,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={small ? 18 : 20} colour={ink} />
       )}
-      <Text variant={small ? 'label' : 'button'} colour={ink} centred>
+      <Text variant={small || stacked ? 'label' : 'button'} colour={ink} centred>
         {label}
       </Text>
     </Touchable>
@@ -87,5 +91,13 @@ const styles = StyleSheet.create({
     borderRadius: corner.button,
   },
   small: { minHeight: size.touch, paddingHorizontal: space.md, gap: 6 },
-  fill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md },
+  fill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
+  stacked: {
+    flex: 1,
+    flexDirection: 'column',
+    justifyContent: 'flex-start',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: 10,
+  },
 });

@@ -5,8 +5,10 @@ import { Text } from 'react-native';
 import { usePalette } from '@/design/theme';
 import { fonts, size as sizes, type ColourName } from '@/design/tokens';
 
+import { Bowl } from './Bowl';
+
 /** To use another of the Ionicons, write its name in the source and run `npm run assets`. */
-export type IconName = keyof typeof glyphs;
+export type IconName = keyof typeof glyphs | 'bowl';
 
 interface IconProps {
   name: IconName;
@@ -16,6 +18,7 @@ interface IconProps {
 
 export function Icon({ name, size = sizes.icon, colour = 'text' }: IconProps): ReactElement {
   const color = usePalette()[colour];
+  if (name === 'bowl') return <Bowl size={size} colour={color} />;
   return (
     <Text
       aria-hidden

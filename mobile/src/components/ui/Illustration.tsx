@@ -10,7 +10,7 @@ import street from '@assets/art/street.svg';
 import welcome from '@assets/art/welcome.svg';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 const PICTURES = {
   allClear,
@@ -27,16 +27,21 @@ const PICTURES = {
 
 export type PictureName = keyof typeof PICTURES;
 
-export function Illustration({
-  name,
-  width = 220,
-}: {
+interface IllustrationProps {
   name: PictureName;
-  width?: number;
-}): ReactElement {
+  /** Or as large as the room that its parent has left. */
+  width: number | 'fill';
+}
+
+export function Illustration({ name, width }: IllustrationProps): ReactElement {
   return (
-    <View aria-hidden style={{ alignSelf: 'center' }}>
-      <Image source={PICTURES[name]} contentFit="contain" style={{ width, height: width * 0.75 }} />
+    <View
+      aria-hidden
+      style={
+        width === 'fill' ? { flexGrow: 1 } : { alignSelf: 'center', width, height: width * 0.75 }
+      }
+    >
+      <Image source={PICTURES[name]} contentFit="contain" style={StyleSheet.absoluteFill} />
     </View>
   );
 }

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { ListRow, RowGroup, type ListRowProps } from './ListRow';
 import { Sheet } from './Sheet';
 
+export type Choice = ListRowProps & { onPress: () => void };
+
 /** `false` is left out, so that a choice can be written as `condition && { … }`. */
-export type MenuChoice = (ListRowProps & { onPress: () => void }) | false;
+export type MenuChoice = Choice | false;
 
 interface MenuSheetProps {
   title: string;

@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Pager } from './Pager';
 import { Photo } from './Photo';
+import { PhotoArrows } from './PhotoArrows';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -69,25 +70,11 @@ export function PhotoViewer({
           />
         ))}
       />
-      {total > 1 && (
-        <Row pad="sm">
-          <IconButton
-            look="overPhoto"
-            icon="chevron-back"
-            label={t('photos.previous')}
-            onPress={() => setIndex((index + total - 1) % total)}
-          />
-          <Text variant="label" colour="onPhoto" centred fill>
-            {labelOf(index)}
-          </Text>
-          <IconButton
-            look="overPhoto"
-            icon="chevron-forward"
-            label={t('photos.next')}
-            onPress={() => setIndex((index + 1) % total)}
-          />
-        </Row>
-      )}
+      <PhotoArrows index={index} total={total} onChange={setIndex}>
+        <Text variant="label" colour="onPhoto">
+          {labelOf(index)}
+        </Text>
+      </PhotoArrows>
     </Overlay>
   );
 }

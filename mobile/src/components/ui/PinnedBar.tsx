@@ -5,6 +5,7 @@ import { themedStyles } from '@/design/theme';
 import { space } from '@/design/tokens';
 
 import { Column } from './Stack';
+import { useToastsAbove } from './toastFloor';
 
 /** Holds a screen's main action at its foot, clear of the home bar. */
 export function PinnedBar({ children }: { children: ReactNode }): ReactElement {
@@ -12,6 +13,7 @@ export function PinnedBar({ children }: { children: ReactNode }): ReactElement {
   return (
     <Column
       gap="sm"
+      onLayout={useToastsAbove()}
       style={[useStyles().bar, { paddingBottom: Math.max(bottom + space.xs, space.md) }]}
     >
       {children}

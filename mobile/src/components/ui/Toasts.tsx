@@ -11,6 +11,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { useToastFloor } from './toastFloor';
 
 const ICONS = {
   good: 'checkmark-circle',
@@ -48,13 +49,10 @@ const config: ToastConfig = {
 
 export function Toasts(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const floor = Math.max(bottom, useToastFloor());
   return (
-    <View style={styles.layer}>
-      <Toast
-        config={config}
-        position="bottom"
-        bottomOffset={bottom + size.tabBar + size.floatingClearance - space.sm}
-      />
+    <View style={[styles.layer, { marginBottom: floor }]}>
+      <Toast config={config} position="bottom" bottomOffset={space.md} />
     </View>
   );
 }

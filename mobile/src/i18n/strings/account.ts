@@ -26,7 +26,7 @@ export const account = {
   },
   choices: {
     followedDogs: {
-      title: ['Dogs you follow', 'Mga pina-follow mo'],
+      title: ['Dogs you follow', 'Mga fina-follow mo'],
       subtitle: ['Feedings, vet visits and sightings', 'Kapag pinakain, na-vet o nakita'],
     },
     pollResults: {

@@ -6,7 +6,7 @@ export const activity = {
   filters: {
     all: ['All', 'Lahat'],
     notes: ['Notes', 'Notes'],
-    care: ['Care', 'Alaga'],
+    care: ['Care', 'Kalinga'],
     sightings: ['Sightings', 'Nakita'],
   },
   empty: {
@@ -32,8 +32,8 @@ export const activity = {
   ],
   types: {
     tagNote: ['Note', 'Note'],
-    feeding: ['Feeding', 'Pagpapakain'],
-    vetVisit: ['Vet visit', 'Pagpapa-vet'],
+    feeding: ['Feeding', 'Pinakain'],
+    vetVisit: ['Vet visit', 'Dinala sa vet'],
     sighting: ['Sighting', 'Nakita'],
     named: ['Named', 'Pinangalanan'],
     found: ['Back home', 'Nakauwi na'],
@@ -42,7 +42,7 @@ export const activity = {
   fedTimes: ['Fed {{times}} times', 'Pinakain nang {{times}} beses'],
   edited: ['edited', 'na-edit'],
   entryOptions: ['Options for this entry', 'Mga opsyon para rito'],
-  logCare: ['Log care', 'Itala ang alaga'],
+  logCare: ['Log care', 'Inalagaan ko'],
   careType: ['What did you do?', 'Ano ang ginawa mo?'],
   careExample: ['Rice and sardines, ate it all', 'Kanin at sardinas, naubos lahat'],
   iFed: ['I fed them', 'Pinakain ko'],

@@ -30,16 +30,16 @@ export const alaala = {
   },
   nameless: ['A beloved aspin', 'Mahal na aspin'],
   inMemory: ['In loving memory', 'Hindi ka malilimutan'],
-  born: ['Born {{date}}', 'Isinilang {{date}}'],
-  passed: ['Passed away {{date}}', 'Pumanaw {{date}}'],
+  born: ['Born {{date}}', 'Isinilang: {{date}}'],
+  passed: ['Passed away {{date}}', 'Pumanaw: {{date}}'],
   rememberedSince: ['Remembered since {{date}}', 'Inaalala mula {{date}}'],
   candle: {
     light: ['Light a candle', 'Magsindi ng kandila'],
     none: ['Yours can be the first', 'Ikaw ang unang magsindi'],
     brief_one: ['{{count}} candle', '{{count}} kandila'],
     brief_other: ['{{count}} candles', '{{count}} kandila'],
-    count_one: ['{{count}} candle lit', '{{count}} kandila ang nasindihan'],
-    count_other: ['{{count}} candles lit', '{{count}} kandila ang nasindihan'],
+    count_one: ['{{count}} candle lit', '{{count}} kandilang alay'],
+    count_other: ['{{count}} candles lit', '{{count}} kandilang alay'],
     forPet: ['A light always on for {{name}}', 'Laging may ilaw para kay {{name}}'],
     burning: [
       'Yours is burning. You can light another tomorrow.',
@@ -108,7 +108,7 @@ export const alaala = {
   alive: ['This dog is alive', 'Buhay pa siya'],
   aliveHint: ['A moderator will check', 'Titingnan ito ng moderator'],
   undo: {
-    choice: ['Marked by mistake', 'Namarkahan nang mali'],
+    choice: ['Marked by mistake', 'Nagkamali lang ako'],
     title: ['Take down this memorial?', 'Bawiin ang memorial na ito?'],
     dog: [
       'The profile comes back with all its records. Candles and remembrances are kept.',

@@ -7,9 +7,9 @@ export const dog = {
   unnamed: ['Unnamed', 'Wala pang pangalan'],
   unnamedVote: ['Unnamed – vote now', 'Wala pang pangalan – bumoto na'],
   photoOf: ['Photo of {{name}}', 'Litrato: {{name}}'],
-  fed: ['Fed {{ago}}', 'Pinakain {{ago}}'],
-  notFed: ['No feeding logged yet', 'Wala pang nagpapakain'],
-  lastSeen: ['Last seen {{ago}}', 'Huling nakita {{ago}}'],
+  fed: ['Fed {{ago}}', 'Huling kain: {{ago}}'],
+  notFed: ['No feeding logged yet', 'Wala pang tala ng kain'],
+  lastSeen: ['Last seen {{ago}}', 'Huling nakita: {{ago}}'],
   fields: {
     name: ['Name', 'Pangalan'],
     sex: ['Sex', 'Kasarian'],
@@ -19,5 +19,5 @@ export const dog = {
     conditions: ['Condition', 'Kalagayan'],
     note: ['Note', 'Note'],
   },
-  marksExample: ['White chest, torn left ear', 'Puting dibdib, punit ang kaliwang tainga'],
+  marksExample: ['White chest, torn left ear', 'Puting dibdib, punit na tainga'],
 } as const satisfies Strings;

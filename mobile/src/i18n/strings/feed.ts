@@ -14,7 +14,7 @@ export const feed = {
   ],
   emptyFollowed: ['You’re not following any dogs yet', 'Wala ka pang fina-follow na aso'],
   emptyFollowedBody: [
-    'Follow a dog from its profile to hear when a neighbour checks in.',
+    'Follow a dog from their profile to hear when a neighbour checks in.',
     'I-follow ang aso sa profile niya para malaman kapag may kumumusta.',
   ],
   tagFirst: ['Tag the first one', 'I-tag ang una'],

@@ -19,7 +19,7 @@ export const map = {
       'Ika-{{number}} sa dinaanan: {{barangay}}, {{when}}',
     ],
   },
-  latestNews: ['Active {{ago}}', 'May balita {{ago}}'],
+  latestNews: ['Active {{ago}}', 'Huling balita: {{ago}}'],
   closePreview: ['Close the preview', 'Isara ang preview'],
   empty: ['No dogs tagged here yet', 'Wala pang naka-tag na aso rito'],
   emptyBody: [

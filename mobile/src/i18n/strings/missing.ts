@@ -12,7 +12,7 @@ export const missing = {
     when: ['Last seen', 'Huling nakita'],
     looks: ['What should neighbours look for?', 'Paano siya makikilala?'],
     photoHint: ['The first one goes on the poster.', 'Ang una ang ilalagay sa poster.'],
-    description: ['Description', 'Paglalarawan'],
+    description: ['Description', 'Itsura at ugali'],
     descriptionHint: [
       'Size, collar, and how to approach them.',
       'Laki, collar, at paano siya lalapitan.',
@@ -24,9 +24,9 @@ export const missing = {
     maskTitle: ['No phone number needed', 'Hindi kailangan ang number mo'],
     maskBody: [
       'Scammers call the owners of missing pets, so numbers, e-mail addresses and links are hidden. Every sighting reaches you here and by e-mail.',
-      'Tinatawagan ng mga scammer ang nawawalan ng alaga, kaya itinatago ang mga number, e-mail at link. Makakarating sa iyo rito at sa e-mail ang bawat nakakita.',
+      'Tinatawagan ng mga scammer ang nawawalan ng alaga, kaya itinatago ang mga number, e-mail at link. Makakarating sa iyo rito at sa e-mail ang bawat balita.',
     ],
-    review: ['Review report', 'Suriin ang report'],
+    review: ['Review report', 'I-review ang report'],
     refused: ['Your report wasn’t published', 'Hindi na-publish ang report mo'],
   },
   review: {
@@ -56,7 +56,7 @@ export const missing = {
   ],
   shareLink: ['Share link', 'I-share ang link'],
   showMore: ['Show {{more}} more', 'Ipakita ang {{more}} pa'],
-  poster: ['Print poster', 'Poster'],
+  poster: ['Print poster', 'I-print ang poster'],
   update: {
     post: ['Post an update', 'Mag-post ng update'],
     example: [
@@ -132,7 +132,7 @@ export const missing = {
       'Ilagay sa report ang kulay ni {{name}}, at aabangan namin ang mga kahawig niya.',
     ],
     addColours: ['Add colours', 'Ilagay ang kulay'],
-    tagged: ['Tagged {{ago}}', 'Na-tag {{ago}}'],
+    tagged: ['Tagged {{ago}}', 'Na-tag: {{ago}}'],
   },
   finder: {
     title: ['Someone says {{name}} is safe with them', 'May nagsabing nasa kanya si {{name}}'],
@@ -156,14 +156,14 @@ export const missing = {
       'Salamat to every neighbour who kept an eye out.',
       'Salamat sa bawat kapitbahay na nag-abang.',
     ],
-    since: ['Found {{when}}', 'Nahanap {{when}}'],
+    since: ['Found {{when}}', 'Nahanap: {{when}}'],
     feedLine: ['Home again. Salamat, neighbours!', 'Nakauwi na. Salamat, mga kapitbahay!'],
     minutes_one: ['minute away', 'minutong nawala'],
     minutes_other: ['minutes away', 'minutong nawala'],
-    hours_one: ['hour away', 'oras nawala'],
-    hours_other: ['hours away', 'oras nawala'],
-    days_one: ['day away', 'araw nawala'],
-    days_other: ['days away', 'araw nawala'],
+    hours_one: ['hour away', 'oras na nawala'],
+    hours_other: ['hours away', 'oras na nawala'],
+    days_one: ['day away', 'araw na nawala'],
+    days_other: ['days away', 'araw na nawala'],
     sightings_one: ['sighting', 'beses nakita'],
     sightings_other: ['sightings', 'beses nakita'],
     barangays_one: ['barangay', 'barangay'],

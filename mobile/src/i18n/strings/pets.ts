@@ -6,7 +6,7 @@ export const pets = {
     'Keep track of birthdays, vet visits, medicines and walks. Your pets are private, and stay on this device.',
     'Birthday, vet, gamot at pasyal, nasa iisang lugar. Sa device na ito lang naka-save ang mga alaga mo.',
   ],
-  addFirst: ['Add your first pet', 'Ilagay ang unang alaga'],
+  addFirst: ['Add your first pet', 'Idagdag ang alaga mo'],
   add: ['Add a pet', 'Magdagdag ng alaga'],
   privacy: [
     'Your pets stay on this device. Nothing is shared unless you report one missing.',

@@ -31,12 +31,12 @@ export const place = {
     ],
   },
   whichBarangay: ['Which barangay is this?', 'Anong barangay ito?'],
-  search: ['Search barangay or city', 'Maghanap ng barangay o lungsod'],
+  search: ['Search barangay or city', 'Hanapin ang barangay'],
   searchHint: [
     'Type a few letters, like “sto nino” or “brgy 76 pasay”.',
     'Mag-type ng ilang letra, gaya ng “sto nino” o “brgy 76 pasay”.',
   ],
-  likely: ['Likely nearby', 'Malamang malapit'],
+  likely: ['Likely nearby', 'Baka isa sa mga ito'],
   results: ['Results', 'Mga resulta'],
   noMatch: [
     'No barangay matches that. Try fewer letters, or add the city.',

@@ -44,9 +44,8 @@ export const poll = {
     'Panalo ang unang umabot sa {{goal}} boto, o ang nangunguna pag-ubos ng oras. Kapag tabla, panalo ang naunang mungkahi. Hindi na mababago ang pangalan.',
   ],
   suggest: {
-    title: ['Suggest a name', 'Magmungkahi ng pangalan'],
-    heading: ['Suggest a name', 'Magmungkahi'],
-    example: ['Type one, or pick below', 'Mag-type, o pumili sa ibaba'],
+    title: ['Suggest a name', 'Magmungkahi'],
+    example: ['Type one, or pick below', 'Mag-type o pumili'],
     hint: ['You have one suggestion.', 'Isang beses ka lang makakapagmungkahi.'],
     ideas: ['Filipino favourites', 'Mga paboritong pangalan'],
     surprise: ['Surprise me', 'Bahala na'],

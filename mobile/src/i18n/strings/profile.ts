@@ -2,12 +2,13 @@ import type { Strings } from '@/i18n/pairs';
 
 export const profile = {
   title: ['Dog profile', 'Profile ng aso'],
-  lastFed: ['Last fed', 'Huling kain'],
-  feedings: ['Feedings', 'Pagpapakain'],
-  vetVisits: ['Vet visits', 'Pagpapa-vet'],
-  carers: ['Carers', 'Nag-aalaga'],
+  feedings_one: ['feeding', 'beses pinakain'],
+  feedings_other: ['feedings', 'beses pinakain'],
+  vetVisits_one: ['vet visit', 'beses na-vet'],
+  vetVisits_other: ['vet visits', 'beses na-vet'],
+  carers_one: ['carer', 'nag-aalaga'],
+  carers_other: ['carers', 'nag-aalaga'],
   firstNote: ['First note', 'Unang note'],
-  about: ['About', 'Tungkol sa kanya'],
   knownSince: ['Known since {{date}}', 'Kilala mula {{date}}'],
   miniMap: [
     'Map of {{place}}. Long-press to open in a maps app',
@@ -31,6 +32,7 @@ export const profile = {
     'Tulungan kaming pangalanan ang aspin ng {{place}} sa Kapitaso.',
   ],
   report: ['Report', 'I-report'],
+  reportHint: ['Incorrect info, fraud or abuse', 'Maling detalye, scam o pang-aabuso'],
   markDeceased: ['Mark as deceased', 'Markahang pumanaw na'],
   goneTitle: ['This dog isn’t here any more', 'Wala na rito ang profile niya'],
   goneBody: [

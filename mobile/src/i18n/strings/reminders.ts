@@ -21,8 +21,8 @@ export const reminders = {
   editTitle: ['Edit reminder', 'I-edit ang paalala'],
   forPet: ['For {{name}}', 'Para kay {{name}}'],
   fields: {
-    type: ['Type', 'Uri'],
-    title: ['Title', 'Pamagat'],
+    type: ['Type', 'Para saan?'],
+    title: ['Title', 'Ano ang ipapaalala?'],
     firstAt: ['First date and time', 'Unang petsa at oras'],
     repeat: ['Repeat', 'Ulitin'],
   },

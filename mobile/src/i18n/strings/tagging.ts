@@ -2,8 +2,9 @@ import type { Strings } from '@/i18n/pairs';
 
 export const tagging = {
   title: ['Tag a dog', 'Mag-tag ng aso'],
+  brief: ['Tag', 'I-tag'],
   submit: ['Tag this dog', 'I-tag siya'],
-  startOver: ['Start over', 'Umulit'],
+  startOver: ['Start over', 'Magsimula ulit'],
   startOverTitle: ['Discard this draft?', 'Itapon ang draft na ito?'],
   startOverBody: [
     'Its photos, pin and text will be removed.',
@@ -15,7 +16,7 @@ export const tagging = {
     'Leave it blank and the neighbours will vote on one.',
     'Iwanang blangko at pagbobotohan ng mga kapitbahay.',
   ],
-  nameExample: ['What does the street call them?', 'Ano ang tawag sa kanya sa kalye?'],
+  nameExample: ['What does the street call them?', 'Ano’ng tawag sa kanya?'],
   noteExample: [
     'Limping, left hind leg. Sleeps behind the bakery.',
     'Pilay ang kaliwang paa. Sa likod ng bakery natutulog.',

@@ -2,10 +2,10 @@ import type { Strings } from '@/i18n/pairs';
 
 export const time = {
   justNow: ['just now', 'ngayon lang'],
-  minutesAgo: ['{{amount}} min ago', '{{amount}} min nakaraan'],
-  hoursAgo: ['{{amount}} h ago', '{{amount}} oras nakaraan'],
-  daysAgo: ['{{amount}} d ago', '{{amount}} araw nakaraan'],
-  today: ['Today', 'Ngayong araw'],
+  minutesAgo: ['{{amount}} min ago', '{{amount}} min na'],
+  hoursAgo: ['{{amount}} h ago', '{{amount}} oras na'],
+  daysAgo: ['{{amount}} d ago', '{{amount}} araw na'],
+  today: ['Today', 'Ngayon'],
   yesterday: ['Yesterday', 'Kahapon'],
   tomorrow: ['Tomorrow', 'Bukas'],
   months: [

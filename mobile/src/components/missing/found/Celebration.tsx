@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePageTitle } from '@/components/frame/usePageTitle';
 import { BadgedPhoto } from '@/components/missing/BadgedPhoto';
+import { Banderitas } from '@/components/ui/Banderitas';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useToastsAbove } from '@/components/ui/toastFloor';
 import { usePalette } from '@/design/theme';
 import { space } from '@/design/tokens';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useShareDog } from '@/hooks/useShareDog';
 
-import { Banderitas } from './Banderitas';
 import { Confetti } from './Confetti';
 import { SearchFigures, type FoundPet } from './SearchFigures';
 
@@ -28,6 +30,8 @@ export function Celebration({ dog, foundAt }: FoundPet): ReactElement {
   const thanks = t('missing.found.thanks');
   const share = useShareDog(dog.id, `${title} ${thanks}`);
   const goBack = useGoBack(`/dogs/${dog.id}`);
+  const keepToastsAbove = useToastsAbove(insets.bottom);
+  usePageTitle(title);
 
   return (
     <LinearGradient
@@ -36,7 +40,7 @@ export function Celebration({ dog, foundAt }: FoundPet): ReactElement {
       style={{ flex: 1, paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <ScrollView contentContainerStyle={styles.grow}>
-        <Banderitas />
+        <Banderitas colours={[colours.accent, colours.primary, colours.missing, colours.good]} />
         <Column gap="lg" style={styles.news}>
           <BadgedPhoto
             dog={dog}
@@ -54,7 +58,7 @@ export function Celebration({ dog, foundAt }: FoundPet): ReactElement {
           </Column>
           <SearchFigures dog={dog} foundAt={foundAt} />
         </Column>
-        <Column gap="xs" pad="lg">
+        <Column gap="xs" pad="lg" onLayout={keepToastsAbove}>
           <Button
             look="good"
             icon="share-social"

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { DogRow } from '@/components/dog/DogRow';
 import { Button } from '@/components/ui/Button';
+import { Fact } from '@/components/ui/Fact';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
-import { Text } from '@/components/ui/Text';
 import { useLookAlikes } from '@/hooks/useMissingPet';
 import { useTimeWords } from '@/hooks/useTimeWords';
 import { errorText } from '@/i18n/errorText';
@@ -36,12 +36,11 @@ function Strays({ petId }: { petId: string }): ReactElement {
           photo={stray.photoKeys[0]}
           onPress={() => router.push(`/dogs/${stray.id}`)}
         >
-          <Text variant="caption" colour="muted">
-            {`${stray.barangay} · ${distanceText(t, stray.distanceM)}`}
-          </Text>
-          <Text variant="caption" colour="muted">
-            {t('missing.lookAlikes.tagged', { ago: ago(stray.createdAt) })}
-          </Text>
+          <Fact icon="location-outline" text={distanceText(t, stray.distanceM)} />
+          <Fact
+            icon="time-outline"
+            text={t('missing.lookAlikes.tagged', { ago: ago(stray.createdAt) })}
+          />
         </DogRow>
       ))}
       {more > 0 && (

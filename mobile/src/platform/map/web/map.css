@@ -108,8 +108,11 @@
 }
 
 .map .leaflet-container .leaflet-control-attribution {
-  padding: 0 10px 5px;
-  background: none;
+  margin: 0 0 4px 4px;
+  padding: 1px 6px;
+  border-radius: 8px;
+  /* Opaque, since street tiles bring names of their own. */
+  background: var(--map-card);
   font-size: 10px;
 }
 
@@ -117,7 +120,6 @@
 .map .leaflet-container .leaflet-control-attribution a,
 .map .leaflet-control-scale-line {
   color: var(--map-town);
-  text-shadow: var(--halo);
 }
 
 .map .leaflet-control-attribution a {
@@ -136,6 +138,7 @@
   border-bottom: 2px solid var(--map-village);
   background: none;
   font-size: 10px;
+  text-shadow: var(--halo);
 }
 
 /* Halfway down the edge, since screens keep their own controls in the corners. */

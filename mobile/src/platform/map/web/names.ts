@@ -18,6 +18,8 @@ interface Content {
 const LETTER_WIDTH = { city: 8.4, town: 7, village: 6.4, barangay: 8, signpost: 6.4 };
 const LINE = { height: 14, mostLetters: 14 };
 const ARROW_HEIGHT = 16;
+/** The corner that the scale and the credit line take. */
+const CREDITS = { width: 260, height: 40 };
 const BREATHING_ROOM = L.point(10, 8);
 /** Where a marker covers a name's own spot, it may stand this far below or above. */
 const SHIFTS = [0, 20, -20, 36, -36];
@@ -67,7 +69,8 @@ export function attachNames(map: L.Map): { update: (changes: Partial<Content>) =
       return L.bounds(corner, corner.add([width, height]));
     });
     if (map.getZoom() >= STREET_ZOOM) markerBoxes.push(ringCaptionsBox(map, content.markers));
-    const nameBoxes: L.Bounds[] = [];
+    const { y: foot } = map.getSize();
+    const nameBoxes = [L.bounds([0, foot - CREDITS.height], [CREDITS.width, foot])];
     const kept = new Map<string, L.Marker>();
 
     for (const name of [

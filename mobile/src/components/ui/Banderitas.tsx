@@ -1,28 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '@/design/theme';
 import { brand } from '@/design/tokens';
 
-const COLOURS = ['accent', 'primary', 'missing', 'good'] as const;
-const FLAGS = [...COLOURS, ...COLOURS, ...COLOURS, COLOURS[0]];
+const FLAGS = 13;
 const FLAG = { width: 26, height: 32 };
 const SAG = 30;
 const STEEPEST_DEGREES = 18;
 
 /** A string of fiesta flags, sagging across the top of the screen. */
-export function Banderitas(): ReactElement {
-  const colours = usePalette();
+export function Banderitas({ colours }: { colours: string[] }): ReactElement {
   return (
     <View aria-hidden style={styles.string}>
-      {FLAGS.map((colour, index) => {
-        const fromMiddle = (2 * index) / (FLAGS.length - 1) - 1;
+      {Array.from({ length: FLAGS }, (_, index) => {
+        const fromMiddle = (2 * index) / (FLAGS - 1) - 1;
         const transform = [
           { translateY: SAG * (1 - fromMiddle ** 2) },
           { rotate: `${-fromMiddle * STEEPEST_DEGREES}deg` },
         ];
         return (
-          <View key={index} style={[styles.flag, { borderTopColor: colours[colour], transform }]} />
+          <View
+            key={index}
+            style={[styles.flag, { borderTopColor: colours[index % colours.length], transform }]}
+          />
         );
       })}
     </View>
