@@ -24,6 +24,9 @@
       #root {
         display: flex;
       }
+      [role='heading'] {
+        text-wrap-style: balance;
+      }
       /* The splash screen, until the app draws over it. */
       #root:empty {
         align-items: center;

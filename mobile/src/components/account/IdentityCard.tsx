@@ -32,7 +32,9 @@ export function IdentityCard({ account }: { account?: Account }): ReactElement {
           )}
         </View>
         <Column fill gap="xs">
-          <Text variant="heading">{account?.displayName ?? t('account.neighbour')}</Text>
+          <Text variant="heading" numberOfLines={2}>
+            {account?.displayName ?? t('account.neighbour')}
+          </Text>
           <Text colour="muted">{signedIn ? account?.email : t('account.anonymous')}</Text>
           {account?.role === 'moderator' && (
             <Row>

@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import { themedStyles, usePalette } from '@/design/theme';
 import { size } from '@/design/tokens';
 
+import { Masthead } from './Masthead';
+
 /** Fills a phone, and is a centred phone-width column in a wider window. */
 export function AppColumn({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -17,6 +19,7 @@ export function AppColumn({ children }: { children: ReactNode }): ReactElement {
     <ThemeProvider value={theme}>
       <StatusBar style="auto" />
       <View style={styles.window}>
+        <Masthead />
         <View role="main" style={styles.column}>
           {children}
         </View>

@@ -88,6 +88,6 @@ const useStyles = themedStyles((colours) => ({
     overflow: 'hidden',
   },
   // "Mga Aspin Ko" borrows room from its short neighbours, and so stays on one line.
-  label: { width: '130%', pointerEvents: 'none' },
+  label: { width: '130%', maxWidth: '130%', pointerEvents: 'none' },
   lit: { backgroundColor: colours.primarySoft },
 }));

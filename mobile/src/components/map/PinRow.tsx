@@ -25,7 +25,7 @@ function LatestNews({ pin }: Pick<PinRowProps, 'pin'>): ReactElement {
 export function PinRow({ pin, ...row }: PinRowProps): ReactElement {
   return (
     <DogRow dog={pin} photo={pin.photoKey} {...row}>
-      <Fact icon="location-outline" text={pin.barangay} />
+      <Fact icon="location-outline" text={pin.barangay} lines={1} />
       <LatestNews pin={pin} />
     </DogRow>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { AwaitingReply } from '@/components/ui/AwaitingReply';
+import { Illustration } from '@/components/ui/Illustration';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Section } from '@/components/ui/Section';
@@ -51,9 +52,12 @@ export function BarangayChooser({ near, likely, onChoose }: BarangayChooserProps
             </Section>
           ) : (
             query.isSuccess && (
-              <Text colour="muted" centred>
-                {t(searching ? 'place.noMatch' : 'place.searchHint')}
-              </Text>
+              <Column gap="xl">
+                <Text colour="muted" centred>
+                  {t(searching ? 'place.noMatch' : 'place.searchHint')}
+                </Text>
+                <Illustration name={searching ? 'lost' : 'street'} width={220} />
+              </Column>
             )
           )}
         </Column>

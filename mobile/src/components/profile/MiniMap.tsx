@@ -16,6 +16,9 @@ import type { MapCanvasProps } from '@/platform/map/types';
 import { mapAppsFor, type MapApp } from '@/platform/mapApps';
 import { showToast } from '@/platform/toast';
 
+/** With less room than this for the barangay's name, the button moves under it. */
+const NARROWEST_PLACE = 130;
+
 interface MiniMapProps extends Pick<MapCanvasProps, 'initialArea' | 'markers' | 'trail'> {
   dog: Dog;
   height?: number;
@@ -49,8 +52,8 @@ export function MiniMap({ dog, height = 150, children, ...map }: MiniMapProps): 
           style={StyleSheet.absoluteFill}
         />
       </View>
-      <Row pad="md">
-        <Column fill>
+      <Row wrap pad="md">
+        <Column style={{ flexGrow: 1, flexBasis: NARROWEST_PLACE }}>
           <Text variant="strong">{dog.barangay}</Text>
           <Text variant="caption" colour="muted">
             {dog.city}

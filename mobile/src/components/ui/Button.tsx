@@ -21,6 +21,8 @@ const LOOKS: Record<Look, { ground?: ColourName; ink: ColourName }> = {
   destructive: { ground: 'missingSoft', ink: 'missing' },
 };
 
+const UNAVAILABLE = { ground: 'border', ink: 'text' } as const;
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -51,7 +53,7 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const colours = usePalette();
-  const { ground, ink } = LOOKS[look];
+  const { ground, ink } = disabled && look !== 'quiet' ? UNAVAILABLE : LOOKS[look];
   return (
     <Touchable
       onPress={() => onPress()}

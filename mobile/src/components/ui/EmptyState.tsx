@@ -28,7 +28,9 @@ export function EmptyState({ picture, title, body, action }: EmptyStateProps): R
       <Text colour="muted" centred style={{ maxWidth: 340 }}>
         {body}
       </Text>
-      {action && <Button {...action} style={{ marginTop: space.sm, minWidth: 180 }} />}
+      {action && (
+        <Button {...action} style={{ marginTop: space.sm, minWidth: 180, paddingHorizontal: 20 }} />
+      )}
     </Column>
   );
 }

@@ -24,14 +24,14 @@ export function PhotoArrows({
     <Row pad="md" style={[{ justifyContent: 'space-between' }, style]}>
       <IconButton
         look="overPhoto"
-        icon="chevron-back"
+        icon="caret-back"
         label={t('photos.previous')}
         onPress={() => onChange((index + total - 1) % total)}
       />
       {children}
       <IconButton
         look="overPhoto"
-        icon="chevron-forward"
+        icon="caret-forward"
         label={t('photos.next')}
         onPress={() => onChange((index + 1) % total)}
       />

@@ -26,7 +26,8 @@ export function Text({
       maxFontSizeMultiplier={2}
       style={[
         textStyles[variant],
-        { color: colours[colour], flexShrink: 1 },
+        // Without the two widths, a browser lets one long word push its neighbours off screen.
+        { color: colours[colour], flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         centred && { textAlign: 'center' },
         fill && { flex: 1 },
         style,
