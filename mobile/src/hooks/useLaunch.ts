@@ -14,7 +14,7 @@ import { feedQuery } from '@/services/cache/feed';
 import { recoverCameraPhoto } from '@/services/devicePhotos';
 import { deviceStoresLoaded } from '@/stores/deviceStore';
 import { usePreferences } from '@/stores/preferences';
-import '@/stores/searchSteps';
+import '@/stores/all';
 
 import { followLanguage } from './useLanguage';
 
