@@ -103,6 +103,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       await database.close();
     },
   };
+  // The app reads the server's time from this header, which Node would take from the system.
+  server.app.server.prependListener('request', (_request, response) => {
+    if (clock.aheadMs !== 0) response.setHeader('date', clock.now().toUTCString());
+  });
   devRoutes(dev);
   if (expoPort && !webDir) redirectToExpo(server.app, expoPort);
 

@@ -1,3 +1,5 @@
+import { DAY_MS, HOUR_MS } from '@kapitaso/contract/limits';
+
 import { Person } from '../support/person';
 import { button, cards, expectFirstCard, scrollDown, text } from './support/actions';
 import { expect, HERE, test } from './support/fixtures';
@@ -63,6 +65,21 @@ test('one tap feeds a dog without moving its card, and can be undone', async ({
   await expect.poll(() => carer.activity(dog, '?type=feeding')).toEqual([]);
   await expect(text(page, 'Fed just now')).toBeHidden();
   await expect(button(page, 'New activity')).toBeHidden();
+});
+
+test('a phone whose clock is days behind still tells and posts the true time', async ({
+  openPhone,
+  server,
+}) => {
+  const carer = await Person.anonymous(server);
+  const dog = await carer.tag({ name: 'Tagpi' });
+  await server.advance(3 * DAY_MS);
+  const page = await openPhone({ as: carer });
+  await expectFirstCard(page, '3 d ago');
+  await button(page, 'I fed them: Tagpi').click();
+  await expect
+    .poll(async () => +server.clock.now() - Date.parse((await carer.profile(dog)).lastFedAt))
+    .toBeLessThan(HOUR_MS);
 });
 
 test('a neighbour’s note raises a pill, and reorders the feed only when that is pressed', async ({

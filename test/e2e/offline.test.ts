@@ -88,3 +88,38 @@ test('a 401 leads back to Start and keeps the outbox', async ({ openPhone, serve
   await expectFirstCard(page, /Bantay.*Fed just now/);
   await expect.poll(() => new Person(server).activity(dog, '?type=feeding')).toHaveLength(1);
 });
+
+test('a screen whose code cannot load waits for the signal, and follows a new release', async ({
+  openPhone,
+  server,
+}) => {
+  const page = await openPhone({ as: await Person.anonymous(server) });
+  await page.route(/screens-.*\.js$|\/health$/, (route) => route.abort());
+  await page.reload();
+  await page.getByRole('tab', { name: 'My Aspins' }).click();
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+
+  // As if this page had come from the release before.
+  await page.evaluate(() => document.querySelector('script[src*="entry"]').remove());
+  page.once('domcontentloaded', () => page.unrouteAll());
+  await page.route('**/health', (route) => route.continue());
+  await expect(button(page, 'Add your first pet')).toBeVisible();
+});
+
+test('two tabs do not upload a waiting photo side by side', async ({ openPhone, server }) => {
+  const tagger = await Person.anonymous(server);
+  const page = await openPhone({ as: tagger });
+  const uploads = [];
+  await page.context().route('**/media', (route) => uploads.push(route));
+  await startTag(page);
+  await button(page, 'Tag this dog').click();
+  await expect.poll(() => uploads).toHaveLength(1);
+
+  const secondTab = await page.context().newPage();
+  await secondTab.goto(`${server.url}/app/`);
+  await expect(text(secondTab, '1 post waiting to send')).toBeVisible();
+  expect(uploads).toHaveLength(1);
+  await uploads[0].continue();
+  await expect.poll(() => tagger.list('/dogs')).toHaveLength(1);
+  await expect(text(secondTab, '1 post waiting to send')).toBeHidden();
+});

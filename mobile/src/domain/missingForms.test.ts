@@ -15,7 +15,7 @@ const pet = {
   breed: 'Aspin',
   notes: 'Allergic to chicken',
 };
-const parse = (fields) => missingFormSchema.safeParse({ ...draftFromPet(pet), place, ...fields });
+const parse = (fields) => missingFormSchema().safeParse({ ...draftFromPet(pet), place, ...fields });
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T04:00:00Z') }));
 afterEach(() => jest.useRealTimers());

@@ -14,30 +14,43 @@ export const NOW = 'now';
 /** A time that the server gave may be a little ahead of this phone's clock. */
 const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
-const seenAtField = z
+const momentField = z
   .string()
   .nullable()
   .refine((at): boolean => at !== null, formProblem('required'))
   .pipe(z.string())
   .transform((at) => (at === NOW ? new Date().toISOString() : at))
-  .refine((at) => instantField.safeParse(at).success, formProblem('invalid'))
-  .refine((at) => Date.parse(at) <= Date.now() + CLOCK_SLACK_MS, formProblem('futureDate'));
+  .refine((at) => instantField.safeParse(at).success, formProblem('invalid'));
 
-/** Its output is exactly what becomes public. */
-export const missingFormSchema = newMissingPetSchema
+const hasPassed = (at: string): boolean => Date.parse(at) <= Date.now() + CLOCK_SLACK_MS;
+
+const missingFields = newMissingPetSchema
   .pick({ name: true, sex: true, colours: true, marks: true, description: true })
-  .extend({ photoKeys: requiredPhotosField, place: placeField, lastSeenAt: seenAtField })
-  .transform(({ name, sex, colours, marks, description, ...rest }) => ({
-    ...rest,
-    name: maskContacts(name),
-    sex: sex ?? 'unknown',
-    colours: colours ?? [],
-    marks: marks ? maskContacts(marks) : null,
-    description: maskContacts(description),
-  }));
+  .extend({ photoKeys: requiredPhotosField, place: placeField, lastSeenAt: momentField });
 
-export type MissingDraft = z.input<typeof missingFormSchema>;
-export type MissingDetails = z.output<typeof missingFormSchema>;
+export type MissingDraft = z.input<typeof missingFields>;
+
+/** Exactly what becomes public. */
+export type MissingDetails = z.output<typeof missingFields> &
+  Pick<Profile, 'sex' | 'colours' | 'marks'>;
+
+/** `acceptedAt` is a time that the server already holds, which a slow phone sees as the future. */
+export function missingFormSchema(acceptedAt?: string): z.ZodType<MissingDetails, MissingDraft> {
+  const lastSeenAt = momentField.refine(
+    (at) => at === acceptedAt || hasPassed(at),
+    formProblem('futureDate'),
+  );
+  return missingFields
+    .extend({ lastSeenAt })
+    .transform(({ name, sex, colours, marks, description, ...rest }) => ({
+      ...rest,
+      name: maskContacts(name),
+      sex: sex ?? 'unknown',
+      colours: colours ?? [],
+      marks: marks ? maskContacts(marks) : null,
+      description: maskContacts(description),
+    }));
+}
 
 export function draftFromPet(pet: PrivatePet): MissingDraft {
   const { name, photo, sex, colours, marks, breed } = pet;
@@ -71,7 +84,7 @@ export function draftFromProfile(pet: Profile): MissingDraft {
 
 export const iSawThemSchema = z.object({
   place: placeField,
-  at: seenAtField,
+  at: momentField.refine(hasPassed, formProblem('futureDate')),
   withMe: z.boolean(),
   note: newActivitySchema.shape.note,
   photoKeys: photosField,

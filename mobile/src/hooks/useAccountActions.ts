@@ -5,6 +5,7 @@ import { showToast } from '@/platform/toast';
 import { deleteAccount, signOut, unmuteEveryone } from '@/services/account';
 import { replies } from '@/services/cache/client';
 import { forgetHome } from '@/stores/preferences';
+import { discardPublicDrafts } from '@/stores/private/pets';
 import { useSignInProgress } from '@/stores/signInProgress';
 
 type Action = UseMutationResult<void, Error, void>;
@@ -27,7 +28,10 @@ export function useAccountDeletion(): Action {
   const { t } = useTranslation();
   return useMutation({
     mutationFn: deleteAccount,
-    onSuccess: () => bidFarewell(t('account.deletion.done')),
+    onSuccess() {
+      discardPublicDrafts();
+      bidFarewell(t('account.deletion.done'));
+    },
   });
 }
 

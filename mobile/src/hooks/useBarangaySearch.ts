@@ -1,19 +1,17 @@
-import type * as directory from '@kapitaso/contract/barangaySearch';
 import type { Point } from '@kapitaso/contract/geo';
 import type { Barangay } from '@kapitaso/contract/places';
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDeferredValue, useMemo } from 'react';
+
+import { codeQuery } from './codeQuery';
 
 const MOST_RESULTS = 25;
 
 // The list of 42,011 is code that loads on demand, so the first screen does not wait for it.
-export const barangayDirectoryQuery = queryOptions({
-  queryKey: ['code', 'barangays'],
-  queryFn: (): Promise<typeof directory> => import('@kapitaso/contract/barangaySearch'),
-  staleTime: 'static',
-  structuralSharing: false,
-  meta: { unsaved: true },
-});
+export const barangayDirectoryQuery = codeQuery(
+  'barangays',
+  () => import('@kapitaso/contract/barangaySearch'),
+);
 
 interface BarangaySearch {
   results: (Barangay & { province?: string })[];

@@ -8,19 +8,12 @@ import { isRecordId } from '@/domain/links';
 import type { OutboxItemOf } from '@/domain/outbox/items';
 import { dogWithPending, pendingProfile, type MaybePending } from '@/domain/outbox/pending';
 import { catchUpOnDog, loseSightOf, profileQuery, regainSightOf } from '@/services/cache/dogs';
-import { useOutboxItems, useOutboxStore, useRefusedDog } from '@/stores/outbox';
+import { useOutboxItems, useRefusedDog, useUnsentDog } from '@/stores/outbox';
 
 import { useCoalesced } from './useCoalesced';
 import { useLiveEvents } from './useLiveEvents';
 
 const EVENT_BURST_MS = 200;
-
-/** The dog's own tag or report, while that is still in the outbox. */
-export function useUnsentDog(dogId: string): OutboxItemOf<'dog'> | undefined {
-  return useOutboxStore(({ items }) =>
-    items.filter((item) => item.kind === 'dog').find(({ id }) => id === dogId),
-  );
-}
 
 interface ProfileState {
   dog: MaybePending<Profile> | undefined;

@@ -4,6 +4,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { timeWords, type TimeWords } from '@/i18n/timeWords';
+import { useServerClock } from '@/stores/serverClock';
 
 const TICK_MS = MINUTE_MS / 2;
 
@@ -20,6 +21,13 @@ export function useNow(): Date {
   return useMemo(() => new Date(tick * TICK_MS - 1), [tick]);
 }
 
+/** For measuring against the server's times, on a phone whose own clock may be wrong. */
+export function useServerNow(): Date {
+  const now = useNow();
+  const { aheadMs } = useServerClock();
+  return useMemo(() => new Date(+now + aheadMs), [now, aheadMs]);
+}
+
 export function useIsManilaToday(instantMs: number): boolean {
   // `useNow` runs up to one tick ahead.
   return manilaDate(new Date(instantMs + TICK_MS)) >= manilaDate(useNow());
@@ -28,5 +36,6 @@ export function useIsManilaToday(instantMs: number): boolean {
 export function useTimeWords(): TimeWords {
   const { t } = useTranslation();
   const now = useNow();
-  return useMemo(() => timeWords(t, now), [t, now]);
+  const { aheadMs } = useServerClock();
+  return useMemo(() => timeWords(t, now, aheadMs), [t, now, aheadMs]);
 }

@@ -14,9 +14,7 @@ import {
 import { fetchActivity } from '@/services/activity';
 import { refreshDog } from '@/services/cache/dogs';
 import { keys } from '@/services/cache/keys';
-import { useOutboxItems } from '@/stores/outbox';
-
-import { useUnsentDog } from './useProfile';
+import { useOutboxItems, useUnsentDog } from '@/stores/outbox';
 
 interface Timeline {
   rows: TimelineRow[];

@@ -28,7 +28,7 @@ const NEAR_DAYS = ['time.yesterday', 'time.today', 'time.tomorrow'] as const;
 const toDate = (moment: Moment): Date => (typeof moment === 'string' ? parseISO(moment) : moment);
 
 // date-fns has no Filipino locale, so it does the arithmetic and our strings do the wording.
-export function timeWords(t: TFunction, now: Date): TimeWords {
+export function timeWords(t: TFunction, now: Date, serverAheadMs = 0): TimeWords {
   const monthAndDay = (moment: Moment): string => {
     const when = toDate(moment);
     return `${t('time.months').split(' ')[when.getMonth()]} ${when.getDate()}`;
@@ -41,7 +41,7 @@ export function timeWords(t: TFunction, now: Date): TimeWords {
   };
   const clock = (moment: Moment): string => lightFormat(toDate(moment), 'h:mm a');
   const ago = (moment: Moment): string => {
-    const minutes = differenceInMinutes(now, toDate(moment));
+    const minutes = differenceInMinutes(+now + serverAheadMs, toDate(moment));
     if (minutes < 1) return t('time.justNow');
     if (minutes < 60) return t('time.minutesAgo', { amount: minutes });
     if (minutes < MINUTES_PER_DAY) return t('time.hoursAgo', { amount: Math.floor(minutes / 60) });

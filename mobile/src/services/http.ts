@@ -5,6 +5,7 @@ import { create, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'a
 import { API_URL } from '@/config/settings';
 import { Refusal, Unreachable } from '@/domain/failures';
 import { setOnline } from '@/stores/connection';
+import { noteServerTime } from '@/stores/serverClock';
 
 const transport = create({ baseURL: API_URL, timeout: 15 * SECOND_MS, validateStatus: null });
 
@@ -35,6 +36,7 @@ export async function exchange<Reply>(config: AxiosRequestConfig, token?: string
   const answered = response !== null && isOurs(response);
   setOnline(answered);
   if (!answered) throw new Unreachable('The server did not answer.');
+  noteServerTime(Date.parse(String(response.headers.date)));
   if (response.status < 300) return response.data as Reply;
   const retryAfterMs = Number(response.headers['retry-after']) * SECOND_MS || null;
   throw new Refusal(response.status, response.data as ErrorReply, retryAfterMs);

@@ -26,10 +26,9 @@ export function saveDraft(key: string, draft: Draft | undefined): void {
   useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }));
 }
 
-/** Discards every draft whose key names `id`. */
-export function discardDraftsAbout(id: string): void {
+export function discardDrafts(isUnwanted: (key: string) => boolean): void {
   useDrafts.setState(({ drafts }) => ({
-    drafts: Object.fromEntries(Object.entries(drafts).filter(([key]) => !key.includes(id))),
+    drafts: Object.fromEntries(Object.entries(drafts).filter(([key]) => !isUnwanted(key))),
   }));
 }
 

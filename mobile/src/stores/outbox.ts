@@ -9,6 +9,7 @@ import {
 import type { Verdict } from '@/domain/outbox/verdict';
 
 import { createDeviceStore } from './deviceStore';
+import { useServerClock } from './serverClock';
 
 interface OutboxState {
   /** Oldest first. */
@@ -25,12 +26,18 @@ export const useOutboxStore = createDeviceStore<OutboxState>({
 
 export const useOutboxItems = (): OutboxItem[] => useOutboxStore(({ items }) => items);
 
-/** A dog's own tag or report, if the server has refused it. */
-export function useRefusedDog(dogId: string | undefined): OutboxItemOf<'dog'> | undefined {
-  return useOutboxStore(({ refused }) =>
-    refused.filter((item) => item.kind === 'dog').find(({ id }) => id === dogId),
-  );
-}
+const postOfDog = (
+  dogId: string | undefined,
+  items: OutboxItem[],
+): OutboxItemOf<'dog'> | undefined =>
+  items.filter((item) => item.kind === 'dog').find(({ id }) => id === dogId);
+
+/** A dog's own tag or report, while that waits to be sent. */
+export const useUnsentDog = (dogId: string): OutboxItemOf<'dog'> | undefined =>
+  useOutboxStore(({ items }) => postOfDog(dogId, items));
+
+export const useRefusedDog = (dogId: string | undefined): OutboxItemOf<'dog'> | undefined =>
+  useOutboxStore(({ refused }) => postOfDog(dogId, refused));
 
 function changeItem(id: string, change: (item: OutboxItem) => OutboxItem): void {
   useOutboxStore.setState(({ items }) => ({
@@ -39,7 +46,8 @@ function changeItem(id: string, change: (item: OutboxItem) => OutboxItem): void 
 }
 
 export function addToOutbox(write: Write): void {
-  useOutboxStore.setState(({ items }) => ({ items: [...items, toOutboxItem(write, new Date())] }));
+  const item = toOutboxItem(write, new Date(), useServerClock.getState().aheadMs);
+  useOutboxStore.setState(({ items }) => ({ items: [...items, item] }));
 }
 
 export function recordVerdict(item: OutboxItem, verdict: Verdict): void {

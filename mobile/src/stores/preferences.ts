@@ -36,9 +36,9 @@ export function prefer(change: Partial<Preferences>): void {
   usePreferences.setState(change);
 }
 
-/** So that the next account on this device does not inherit where the last one lives. */
+/** So that the next account on this device does not inherit where the last one lives or was. */
 export function forgetHome(): void {
-  prefer({ home: null, homeOf: null, feedFilter: 'all' });
+  prefer({ home: null, homeOf: null, feedFilter: 'all', lastArea: null, lastBarangay: null });
 }
 
 const METRO_RADIUS_M = 9000;

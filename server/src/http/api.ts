@@ -129,7 +129,7 @@ export async function createApi(site: ServerInfo, options: HttpOptions): Promise
   // Any origin may call: a token travels in a header, so no browser sends one unasked.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Retry-After'],
+    exposedHeaders: ['Retry-After', 'Date'],
     maxAge: DAY_MS / SECOND_MS,
   });
   await app.register(compress, {

@@ -1,20 +1,14 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { createElement, type ComponentType, type ReactElement } from 'react';
 
 import { AwaitingReply } from '@/components/ui/AwaitingReply';
+import { codeQuery } from '@/hooks/codeQuery';
 
 import type * as screens from './screens';
 
 type Screens = typeof screens;
 
-// A query, so that a load which failed offline is tried again like any other request.
-export const deferredScreensQuery = queryOptions({
-  queryKey: ['code', 'screens'],
-  queryFn: (): Promise<Screens> => import('./screens'),
-  staleTime: 'static',
-  structuralSharing: false,
-  meta: { unsaved: true },
-});
+export const deferredScreensQuery = codeQuery<Screens>('screens', () => import('./screens'));
 
 /** A component from `screens.ts`, which the feed does not wait for. */
 export function deferred<Name extends keyof Screens>(name: Name): Screens[Name] {

@@ -14,6 +14,7 @@ import { PET_LIMITS, petDraftOf, petDraftSchema } from '@/domain/petDraft';
 import type { PetDetails, PrivatePet } from '@/domain/pets';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useNow } from '@/hooks/useTimeWords';
+import { NEW_PET_DRAFT } from '@/stores/private/pets';
 
 interface PetEditorProps {
   /** Left out for a new pet. */
@@ -25,7 +26,7 @@ export function PetEditor({ pet, onSave }: PetEditorProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const scroller = useRef<ScrollView>(null);
-  const draftKey = `pet:${pet?.id ?? 'new'}`;
+  const draftKey = pet ? `pet:${pet.id}` : NEW_PET_DRAFT;
   const { control, submitOnce, reset } = useDraftForm(draftKey, petDraftSchema, petDraftOf(pet));
 
   const submit = (): Promise<unknown> =>

@@ -9,7 +9,7 @@ import { Column, Row, type StackProps } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/design/theme';
 import { leaderOf, timeLeft } from '@/domain/naming';
-import { useNow } from '@/hooks/useTimeWords';
+import { useServerNow } from '@/hooks/useTimeWords';
 
 import { VoteBar } from './VoteBar';
 
@@ -62,7 +62,7 @@ interface PollBannerProps {
 /** An open poll at a glance: the question, the time left and how near the leader is to winning. */
 export function PollBanner({ poll, picture, children }: PollBannerProps): ReactElement {
   const { t } = useTranslation();
-  const left = timeLeft(poll, useNow());
+  const left = timeLeft(poll, useServerNow());
   return (
     <MangoCard>
       <Row gap="md">

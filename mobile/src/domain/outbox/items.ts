@@ -35,11 +35,17 @@ export type OutboxItem = Write & Progress & { id: string; queuedAt: string };
 
 export type OutboxItemOf<Kind extends Write['kind']> = Extract<OutboxItem, { kind: Kind }>;
 
-export function toOutboxItem(write: Write, now: Date): OutboxItem {
+/** Times are moved to the server's clock: a slow phone's post would be buried as old news. */
+export function toOutboxItem(write: Write, now: Date, serverAheadMs: number): OutboxItem {
+  const corrected = (time: string | Date): string =>
+    new Date(+new Date(time) + serverAheadMs).toISOString();
+  const body = { ...write.body };
+  if ('at' in body && body.at) body.at = corrected(body.at);
+  if ('lastSeenAt' in body) body.lastSeenAt = corrected(body.lastSeenAt);
   return {
-    ...write,
-    id: write.body.clientId,
-    queuedAt: now.toISOString(),
+    ...({ ...write, body } as Write),
+    id: body.clientId,
+    queuedAt: corrected(now),
     uploaded: {},
     failures: 0,
     dueAt: 0,

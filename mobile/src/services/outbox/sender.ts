@@ -8,6 +8,7 @@ import {
 } from '@/domain/outbox/items';
 import type { Verdict } from '@/domain/outbox/verdict';
 import { onForegroundChange } from '@/platform/foreground';
+import { inOneTabOnly } from '@/platform/otherTabs';
 import { uploadPhoto } from '@/services/media';
 import { onBackOnline } from '@/stores/connection';
 import {
@@ -46,7 +47,8 @@ const courier = createCourier({
     recordVerdict(item, verdict);
     listeners.forEach((listener) => listener(item, verdict));
   },
-  upload: uploadPhoto,
+  // Tabs share the outbox. A record sent twice is harmless, but a photo costs data.
+  upload: (photo) => inOneTabOnly(photo, () => uploadPhoto(photo)),
   deliver,
   now: () => Date.now(),
 });

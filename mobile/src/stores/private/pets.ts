@@ -3,9 +3,11 @@ import type { PetDetails, PetFarewell, PrivatePet } from '@/domain/pets';
 import { newId } from '@/platform/ids';
 import { askToKeepStorage } from '@/platform/storage';
 import { createDeviceStore } from '@/stores/deviceStore';
-import { discardDraftsAbout, saveDraft } from '@/stores/drafts';
+import { discardDrafts, saveDraft } from '@/stores/drafts';
 
 import { deleteRemindersOf } from './reminders';
+
+export const NEW_PET_DRAFT = 'pet:new';
 
 export const useOwnPetsStore = createDeviceStore<{ pets: PrivatePet[] }>({
   name: 'pets',
@@ -52,5 +54,11 @@ export function undoPassing({ id, farewell }: PrivatePet): void {
 export function deletePet(id: string): void {
   useOwnPetsStore.setState(({ pets }) => ({ pets: pets.filter((pet) => pet.id !== id) }));
   deleteRemindersOf(id);
-  discardDraftsAbout(id);
+  discardDrafts((key) => key.includes(id));
+}
+
+/** Drafts about one's own pets stay, as the pets do. */
+export function discardPublicDrafts(): void {
+  const own = [NEW_PET_DRAFT, ...useOwnPetsStore.getState().pets.map(({ id }) => id)];
+  discardDrafts((key) => !own.some((name) => key.includes(name)));
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/Section';
 import { isCurrentReport } from '@/domain/missingReports';
 import { useOwnReports } from '@/hooks/useOwnReports';
-import { useNow } from '@/hooks/useTimeWords';
+import { useServerNow } from '@/hooks/useTimeWords';
 import { useOwnPets } from '@/stores/private/pets';
 
 import { OwnReportRow } from './OwnReportRow';
@@ -12,7 +12,7 @@ import { OwnReportRow } from './OwnReportRow';
 /** Reports whose pet is not in this phone's list: made on another phone, or outliving the pet. */
 export function OtherReports(): ReactElement | null {
   const { t } = useTranslation();
-  const now = useNow();
+  const now = useServerNow();
   const pets = useOwnPets();
   const reports = useOwnReports().filter(
     (report) =>

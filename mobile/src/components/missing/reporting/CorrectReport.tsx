@@ -16,7 +16,7 @@ export function CorrectReport({ dog }: { dog: Profile }): ReactElement {
   const profile = `/dogs/${dog.id}`;
   const goBack = useGoBack(profile);
   const draftKey = `correct:${dog.id}`;
-  const form = useDraftForm(draftKey, missingFormSchema, draftFromProfile(dog));
+  const form = useDraftForm(draftKey, missingFormSchema(dog.trail[0]?.at), draftFromProfile(dog));
   const correction = useDogCorrection(dog.id, t('missing.correct.done'));
 
   function save({ place, ...details }: MissingDetails): void {

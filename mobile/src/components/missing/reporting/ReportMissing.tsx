@@ -29,7 +29,7 @@ export function ReportMissing({ pet }: { pet: PrivatePet }): ReactElement {
   const draftKey = missingDraftKey(pet.id);
   const form = useDraftForm(
     draftKey,
-    missingFormSchema,
+    missingFormSchema(),
     refused ? withPlace(refused.body, refused.barangay) : draftFromPet(pet),
   );
   const [reviewed, setReviewed] = useState<MissingDetails | null>(null);
