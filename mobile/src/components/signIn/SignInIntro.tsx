@@ -4,8 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Illustration, type PictureName } from '@/components/ui/Illustration';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/design/tokens';
-import { size } from '@/design/tokens';
+import { size, space } from '@/design/tokens';
 
 interface SignInIntroProps {
   picture: PictureName;

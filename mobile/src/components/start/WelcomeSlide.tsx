@@ -7,7 +7,7 @@ import { Illustration } from '@/components/ui/Illustration';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/design/theme';
-import { corner, size, space } from '@/design/tokens';
+import { corner, size } from '@/design/tokens';
 
 export const SLIDES = ['welcome', 'homecoming', 'remembrance'] as const;
 

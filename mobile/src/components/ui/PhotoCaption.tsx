@@ -9,7 +9,7 @@ export function PhotoCaption({ children }: { children: ReactNode }): ReactElemen
   return (
     <LinearGradient
       colors={[brand.clear, brand.scrim, brand.photoShade]}
-      locations={[0, 0.55, 1]}
+      locations={[0, 0.45, 1]}
       style={styles.caption}
     >
       {children}

@@ -68,7 +68,7 @@ export function Sheet({
         >
           <View style={styles.handle} />
           <Row style={styles.heading}>
-            <Text role="heading" variant="heading" fill>
+            <Text role="heading" variant="heading" numberOfLines={2} fill>
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
