@@ -5,5 +5,6 @@ import './preferences';
 import './private/pets';
 import './private/reminders';
 import './searchSteps';
+import './serverClock';
 import './session';
 import './signInProgress';
