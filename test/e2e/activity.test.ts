@@ -111,3 +111,25 @@ test('“Seen here” moves the dog’s pin, even for someone who came by a link
   await button(page, 'Save').click();
   await expect.poll(() => tagger.profile(dog)).toMatchObject(HERE);
 });
+
+test('a profile holds the longest name, pages its photos by mouse and counts in the singular', async ({
+  openPhone,
+  server,
+}) => {
+  const tagger = await Person.anonymous(server);
+  const name = 'Bantay'.padEnd(40, 'y');
+  const photoKeys = [await tagger.upload(), await tagger.upload()];
+  const dog = await tagger.tag({ ...HERE, name, photoKeys });
+  const page = await openPhone({ as: tagger, at: `/dogs/${dog.id}` });
+  await expect(page).toHaveTitle(`${name} · Kapitaso`);
+  await button(page, 'Next photo').click();
+  await expect(button(page, 'Photo 2 of 2')).toBeInViewport({ ratio: 0.9 });
+  await expect(text(page, '2/2')).toBeInViewport({ ratio: 0.9 });
+
+  await button(page, 'I fed them').click();
+  await expect(text(page, /^feeding$/)).toBeVisible();
+  await button(page, /^Report Incorrect info/).click();
+  await expect(page).toHaveTitle('Report · Kapitaso');
+  await page.goBack();
+  await expect(page).toHaveTitle(`${name} · Kapitaso`);
+});

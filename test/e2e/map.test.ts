@@ -44,6 +44,11 @@ test('the map follows the street live, draws a trail, and never tells where the 
   const puti = await owner.tag({ ...northOf(HERE, 500), name: 'Puti' });
   await expect(text(page, '3 dogs in view')).toBeVisible();
   await inspect(page, 'map-trail');
+  await button(page, /^Trail point 1/).click();
+  const toast = page.getByRole('alert');
+  await expect(toast).toBeInViewport({ ratio: 1 });
+  const { y, height } = await toast.boundingBox();
+  expect(y + height).toBeLessThan((await preview(page, 'Bantay').boundingBox()).y);
 
   await owner.post(`/dogs/${pet.id}/found`);
   await expect(text(page, 'Bantay is home!')).toBeVisible();
