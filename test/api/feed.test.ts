@@ -80,6 +80,12 @@ describe('the feed', () => {
     expect(await nobody.get(`${path}&page=500`)).toEqual({ items: [], next: null });
   });
 
+  it('counts missing pets toward a numbered page', async () => {
+    const { place, dogs, path } = await barangayOfStrays(20);
+    await times(3, () => carer.reportMissing(place));
+    expect(idsOf((await nobody.get(`${path}&page=2`)).items)).toEqual(idsOf(dogs.slice(17)));
+  });
+
   it('keeps its order inside a bbox that holds thousands of dogs', async () => {
     const newestFirst = await server.ctx.db.column(sql`
       insert into dogs (id, kind, created_at, photo_keys, lat, lng, barangay_code, last_activity_at)

@@ -239,6 +239,13 @@ describe('the Alaala tab', () => {
     expect(await namesIn('q=%25')).toEqual(['100%_Aspin']);
   });
 
+  it('finds every dog of a name that many share, and none that only has its pieces', async () => {
+    await times(55, () => mourned({ name: 'Tagpi' }));
+    await mourned({ name: 'Tag Magpie' });
+    expect(await namesIn('q=tagpi')).toEqual(Array(55).fill('Tagpi'));
+    expect(await namesIn('q=tagpie')).toEqual([]);
+  });
+
   it('remembers dogs on the 40th day and on anniversaries, and all of them at Undas', async () => {
     await moveToNext('07-15T12:00');
     const year = server.clock.now().getUTCFullYear();

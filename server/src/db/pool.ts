@@ -1,7 +1,7 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
-import { SECOND_MS } from '@kapitaso/contract/limits';
+import { MINUTE_MS, SECOND_MS } from '@kapitaso/contract/limits';
 
 /** The database could not be reached, or went away: the same request may work in a moment. */
 export class DatabaseUnavailable extends Error {
@@ -73,6 +73,8 @@ export function createPool(url: string, connections: number, patienceMs: number)
     connectionString: url,
     max: connections,
     connectionTimeoutMillis: 10 * SECOND_MS,
+    // A new connection has to plan every statement again.
+    idleTimeoutMillis: MINUTE_MS,
     query_timeout: patienceMs,
     keepAlive: true,
     types,

@@ -25,7 +25,7 @@ import {
 // A phone that is away for longer is told `photoUnknown`, and uploads again.
 const UNATTACHED_KEPT_MS = 30 * DAY_MS;
 
-// A decoded photo takes 8 MB and one of Node's four threads, which also read files and compress.
+// A photo takes one of Node's four threads, which also read files and compress.
 const PHOTOS_AT_ONCE = 2;
 const darkroom = fastq.promise(
   async (upload: Buffer) => (await import('./renderPhoto')).renderPhoto(upload),

@@ -49,10 +49,11 @@ export function insertUses(
   keys: string[],
   userId: string,
 ): Promise<number> {
+  // `is true` keeps the planner from looking for the keys among all of a busy user's photos.
   return db.run(sql`
     with own as (
       update photos set state = 'attached'
-      where key = any(${keys}) and created_by = ${userId} and state <> 'discarded'
+      where key = any(${keys}) and (created_by = ${userId}) is true and state <> 'discarded'
       returning key
     )
     insert into photo_uses (key, dog_id, activity_id)

@@ -1,4 +1,4 @@
-import sharp, { type OutputInfo } from 'sharp';
+import sharp from 'sharp';
 
 import { brand } from '@kapitaso/contract/colours';
 import { PHOTO_LIMITS } from '@kapitaso/contract/limits';
@@ -13,49 +13,42 @@ sharp.concurrency(1);
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const LOWEST_QUALITY = 40;
 
-interface Pixels {
-  data: Buffer;
-  info: OutputInfo;
-}
-
 function refuseUnreadable(): never {
   throw new Refusal('photoUnreadable');
 }
 
-async function decodeUpright(upload: Buffer): Promise<Pixels> {
+async function requireSmallJpeg(upload: Buffer): Promise<void> {
   // Checked first, so that an upload never reaches the decoders of other formats.
   if (!upload.subarray(0, JPEG_START.length).equals(JPEG_START)) refuseUnreadable();
 
-  const photo = sharp(upload, { autoOrient: true, limitInputPixels: false });
+  const photo = sharp(upload, { limitInputPixels: false });
   const { width, height } = await photo.metadata().catch(refuseUnreadable);
   if (Math.max(width, height) > PHOTO_LIMITS.longestSidePx) throw new Refusal('photoTooManyPixels');
-
-  // Only a whole decode finds a file that was cut short.
-  return photo.raw().toBuffer({ resolveWithObject: true }).catch(refuseUnreadable);
 }
 
 /** A busy picture is made smaller and plainer until it fits. */
-async function encode(pixels: Pixels, rule: RenditionRule): Promise<Buffer> {
-  const { width, height, channels } = pixels.info;
-  const encoded = await sharp(pixels.data, { raw: { width, height, channels } })
+async function encode(picture: Buffer, rule: RenditionRule): Promise<Buffer> {
+  const encoded = await sharp(picture, { autoOrient: true })
     .resize(rule.sidePx, rule.sidePx, { fit: 'inside', withoutEnlargement: true })
     .toFormat(rule.format, { quality: rule.quality, effort: 2 })
     .toBuffer();
   if (encoded.length <= rule.mostBytes) return encoded;
-  return encode(pixels, {
+  return encode(picture, {
     ...rule,
     sidePx: Math.round(rule.sidePx * 0.85),
     quality: Math.max(LOWEST_QUALITY, rule.quality - 10),
   });
 }
 
-/** Every rendition is made from bare pixels, so none of the upload's metadata can reach it. */
+/** Every rendition is encoded afresh, and sharp carries no metadata over unless it is asked to. */
 export async function renderPhoto(upload: Buffer): Promise<Renditions> {
-  const pixels = await decodeUpright(upload);
+  await requireSmallJpeg(upload);
+  // Only a whole decode finds a file that was cut short.
+  const full = await encode(upload, RENDITIONS.full).catch(refuseUnreadable);
   return {
-    full: await encode(pixels, RENDITIONS.full),
-    card: await encode(pixels, RENDITIONS.card),
-    thumb: await encode(pixels, RENDITIONS.thumb),
+    full,
+    card: await encode(full, RENDITIONS.card),
+    thumb: await encode(full, RENDITIONS.thumb),
   };
 }
 
