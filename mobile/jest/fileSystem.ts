@@ -5,7 +5,9 @@ export const Paths = { document: 'file:///documents', cache: 'file:///cache' };
 class Entry {
   constructor(...parts) {
     this.uri = parts.map((part) => part.uri ?? part).join('/');
-    this.name = this.uri.split('/').at(-1);
+  }
+  get name() {
+    return this.uri.split('/').at(-1);
   }
 }
 

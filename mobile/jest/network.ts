@@ -102,16 +102,4 @@ Object.assign(globalThis, {
   WebSocket: require('react-native/Libraries/WebSocket/WebSocket').default,
 });
 
-// The app's caches keep timers for weeks, which would keep jest running.
-const timers = new Set();
-const startTimer = setTimeout;
-globalThis.setTimeout = (...timing) => {
-  const timer = startTimer(...timing);
-  timers.add(timer);
-  return timer;
-};
-
-afterAll(() => {
-  switchedOn = false;
-  timers.forEach(clearTimeout);
-});
+afterAll(() => void (switchedOn = false));

@@ -7,7 +7,6 @@ import { router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { Modal, Platform } from 'react-native';
 
-import { newId } from '@/platform/ids';
 import { deviceStoresLoaded } from '@/stores/deviceStore';
 import { useOwnPetsStore } from '@/stores/private/pets';
 import { dropSession, keepSession } from '@/stores/session';

@@ -23,3 +23,13 @@ jest.mock('react-native-reanimated', () => ({}));
 // Hermes has none of these.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'Locale'])
   Reflect.deleteProperty(Intl, name);
+
+// The app's caches keep timers for weeks, which would outlive the tests.
+const timers = new Set();
+const startTimer = setTimeout;
+globalThis.setTimeout = (...timing) => {
+  const timer = startTimer(...timing);
+  timers.add(timer);
+  return timer;
+};
+afterAll(() => timers.forEach((timer) => timer.close()));
