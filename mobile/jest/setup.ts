@@ -18,6 +18,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+// Only gesture-handler imports it, and does without.
 jest.mock('react-native-reanimated', () => ({}));
 
 // Hermes has none of these.
