@@ -7,7 +7,7 @@ import { reservePort } from './network';
 const APP_FOLDER = new URL('../mobile/', import.meta.url);
 const POLL_MS = 300;
 
-export interface ExpoOptions {
+interface ExpoOptions {
   port: number;
   phoneApiUrl: string;
   browserApiUrl: string;

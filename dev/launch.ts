@@ -28,7 +28,7 @@ const devSettingsSchema = settingsSchema
     WEB_DIR: z.string().optional(),
   });
 
-export type DevSettings = z.infer<typeof devSettingsSchema>;
+type DevSettings = z.infer<typeof devSettingsSchema>;
 
 export function readDevSettings(): DevSettings {
   return readSettings(devSettingsSchema, process.env);

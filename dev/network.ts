@@ -4,7 +4,7 @@ import { networkInterfaces } from 'node:os';
 
 import { blame } from '@kapitaso/server/settings';
 
-export interface ReservedPort {
+interface ReservedPort {
   port: number;
   release(): Promise<void>;
 }

@@ -44,7 +44,7 @@ export const signInProofSchema = z.union(
 export type SignInProof = z.input<typeof signInProofSchema>;
 
 /** A sighting of one's own missing pet always reaches the inbox, whatever is chosen here. */
-export const alertChoicesSchema = z.object({
+const alertChoicesSchema = z.object({
   followedDogs: z.boolean(),
   pollResults: z.boolean(),
   lookAlikes: z.boolean(),

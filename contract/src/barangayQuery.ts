@@ -1,7 +1,7 @@
 import { readTypedWords } from './placeSpelling';
 
 /** What was typed, ready to be held against names that `spellOut` has spelt. */
-export interface BarangayQuery {
+interface BarangayQuery {
   /** A quick first sieve, for text with its spaces removed. */
   mayMatch: (squashed: string) => boolean;
   /** Lower is better, and Infinity is no match. `address` is "district|city|province". */

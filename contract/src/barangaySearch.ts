@@ -5,7 +5,7 @@ import { METRO_MANILA, type Point } from './geo';
 import type { Barangay } from './places';
 import { spellOut } from './placeSpelling';
 
-export type BarangayMatch = Barangay & { province: string };
+type BarangayMatch = Barangay & { province: string };
 
 interface SpeltTown {
   text: string;

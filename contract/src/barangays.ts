@@ -2,7 +2,7 @@ import data from '../data/barangays.json' with { type: 'json' };
 import type { Barangay } from './places';
 
 /** A city, a municipality or a district of Manila: the first 7 digits of a barangay's code. */
-export interface Town {
+interface Town {
   code: string;
   city: string;
   province: string;

@@ -109,7 +109,7 @@ export const dogSchema = z.object({
 });
 export type Dog = z.infer<typeof dogSchema>;
 
-export const trailPointSchema = z.object({
+const trailPointSchema = z.object({
   /** The sighting behind this point; null for the owner's own last-seen pin. */
   activityId: z.string().nullable(),
   lat: z.number(),

@@ -6,7 +6,7 @@ import { bboxQueryField } from './fields';
 export const viewportQuerySchema = z.object({ bbox: bboxQueryField });
 
 /** Holds what the preview card shows, so that choosing a pin needs no request. */
-export const mapPinSchema = dogSchema
+const mapPinSchema = dogSchema
   .pick({ id: true, lat: true, lng: true, status: true, name: true, barangay: true })
   .extend({
     photoKey: z.string().nullable(),
@@ -15,7 +15,7 @@ export const mapPinSchema = dogSchema
   });
 export type MapPin = z.infer<typeof mapPinSchema>;
 
-export const mapClusterSchema = z.object({
+const mapClusterSchema = z.object({
   lat: z.number(),
   lng: z.number(),
   count: z.number(),

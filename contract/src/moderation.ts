@@ -25,7 +25,7 @@ export const newReportSchema = postReferenceSchema.extend({
 });
 export type NewReport = z.infer<typeof newReportSchema>;
 
-export const reportSchema = z.object({
+const reportSchema = z.object({
   id: z.string(),
   reason: z.enum(REPORT_REASONS),
   note: z.string().nullable(),

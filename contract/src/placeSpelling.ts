@@ -76,7 +76,7 @@ export function spellOut(name: string): string {
   return plainWords(name).replace(SHORT_FORM, (word) => SHORT_FORMS.get(word) ?? word);
 }
 
-export interface TypedWord {
+interface TypedWord {
   /** As typed, since "v" may be the start of "Village" as well as a 5. */
   typed: string;
   meant: string;

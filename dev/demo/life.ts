@@ -10,7 +10,7 @@ import type { DevServer } from '../server';
 import type { DogStory, Entry } from './story';
 import { type Happening, momentAgo } from './timeline';
 
-export interface Neighbourhood {
+interface Neighbourhood {
   dev: DevServer;
   now: Date;
   neighbours: Person[];

@@ -4,7 +4,7 @@ import type { Chance } from './chance';
 import { type Coat, type Look, patchCoat } from './looks';
 
 /** The direction, in radians, in which the fur lies at a point. */
-export type Grain = (point: Knot) => number;
+type Grain = (point: Knot) => number;
 
 /** Draws once for every `spacing` squared of the outline's bounding box, at random points. */
 function scatter(

@@ -29,7 +29,7 @@ const oval = ([x, y]: Spot, across: number, down: number): Spot[] =>
     return [x + across * Math.cos(angle), y + down * Math.sin(angle)];
   });
 
-export interface Road {
+interface Road {
   name: string;
   isAvenue: boolean;
   spots: Spot[];

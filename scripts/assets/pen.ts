@@ -8,7 +8,7 @@ export interface Knot {
   sharp?: boolean;
 }
 
-export type Cubic = [from: Knot, leaving: Knot, arriving: Knot, to: Knot];
+type Cubic = [from: Knot, leaving: Knot, arriving: Knot, to: Knot];
 
 /** Reads "x,y x,y,z x,y!", where "!" makes a corner. */
 export function knots(text: string): Knot[] {

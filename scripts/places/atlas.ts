@@ -19,7 +19,7 @@ const VILLAGE_ZOOM = 12;
 
 type Label = [name: string, lng: number, lat: number, fromZoom: number];
 
-export interface Atlas {
+interface Atlas {
   stepsPerDegree: number;
   land: number[][];
   lakes: number[][];

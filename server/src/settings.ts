@@ -81,8 +81,6 @@ export const settingsSchema = z.object({
     .default('warn'),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
-
 /** A fault that whoever runs the server can mend. Its message is shown without a stack. */
 export class SetupError extends Error {}
 

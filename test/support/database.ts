@@ -7,7 +7,7 @@ import { MIGRATIONS } from '@kapitaso/server/db/migrations/index';
 
 import { administer, createDatabase, devDatabaseUrl, siblingUrl } from '../../dev/postgres';
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -12,7 +12,7 @@ import { freshPlace } from './places';
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- tests assert on a reply's shape
 export type Json = any;
 
-export interface Reply {
+interface Reply {
   status: number;
   headers: Headers;
   body: Json;

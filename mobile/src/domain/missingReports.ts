@@ -14,7 +14,7 @@ export function unsentReportOf(petId: string, items: OutboxItem[]): UnsentReport
 }
 
 /** A report that a moderator has hidden is still the one open report that a pet may have. */
-export function isOpenReport({ status }: Pick<Dog, 'status'>): boolean {
+function isOpenReport({ status }: Pick<Dog, 'status'>): boolean {
   return status === 'missing' || status === 'hidden';
 }
 
@@ -37,7 +37,7 @@ export function openReportOf(
   return [linked ?? [], others].flat().find(isOpenReport);
 }
 
-export interface Homecoming {
+interface Homecoming {
   away: { unit: 'minutes' | 'hours' | 'days'; count: number };
   sightings: number;
   barangays: number;

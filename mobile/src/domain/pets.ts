@@ -33,7 +33,7 @@ export interface PrivatePet {
 /** What the owner fills in. */
 export type PetDetails = Omit<PrivatePet, 'id' | 'publicDogId' | 'farewell' | 'createdAt'>;
 
-export interface Age {
+interface Age {
   unit: 'days' | 'weeks' | 'months' | 'years';
   count: number;
 }

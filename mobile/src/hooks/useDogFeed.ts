@@ -15,7 +15,7 @@ import { useIsSignedIn } from '@/stores/session';
 
 import { useLiveEvents } from './useLiveEvents';
 
-export interface DogFeed {
+interface DogFeed {
   dogs: MaybePending<Dog>[];
   query: UseInfiniteQueryResult;
   /** Something has happened that would reorder the cards; `refresh` shows it. */

@@ -18,7 +18,7 @@ const EVENT_BURST_MS = SECOND_MS;
 /** A cluster's count may be this far behind the event that changed it. */
 const COUNT_LAG_MS = 2 * SECOND_MS;
 
-export interface LiveMarkers {
+interface LiveMarkers {
   markers: MapMarkers;
   query: UseQueryResult<MapMarkers>;
 }

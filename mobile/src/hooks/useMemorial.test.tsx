@@ -8,7 +8,8 @@ import { keys } from '@/services/cache/keys';
 import { memorialQuery } from '@/services/cache/memorials';
 import { undoPassing, useOwnPetsStore } from '@/stores/private/pets';
 
-import { useDeathReport, useDeathUndo, useMemorial } from './useMemorial';
+import { useDeathReport, useDeathUndo } from './useDeath';
+import { useMemorial } from './useMemorial';
 
 jest.mock('@/services/api');
 

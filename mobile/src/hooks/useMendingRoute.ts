@@ -1,10 +1,11 @@
 import { useRefusedDog } from '@/stores/outbox';
-import { useOwnPet } from '@/stores/private/pets';
+
+import { usePetOfRefusedReport } from './useOwnReports';
 
 /** The form that can mend a dog's tag or missing report, if the server has refused it. */
 export function useMendingRoute(dogId: string): string | null {
   const body = useRefusedDog(dogId)?.body;
-  const pet = useOwnPet(body?.kind === 'missingPet' ? body.ownerPetId : undefined);
+  const pet = usePetOfRefusedReport(dogId);
   if (pet) return `/pets/${pet.id}/missing`;
   return body && body.kind !== 'missingPet' ? `/tag?mend=${dogId}` : null;
 }

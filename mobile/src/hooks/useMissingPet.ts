@@ -12,7 +12,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { MaybePending } from '@/domain/outbox/pending';
 import { confirmByTouch } from '@/platform/haptics';
-import { openOutside } from '@/platform/links';
 import { showToast } from '@/platform/toast';
 import { amendProfile, forgetDog, refreshDog } from '@/services/cache/dogs';
 import { keys } from '@/services/cache/keys';
@@ -25,9 +24,6 @@ import {
 } from '@/services/missingPets';
 import { withdrawUnsentReport } from '@/services/outbox/takeBack';
 import { petOfReport, updatePet } from '@/stores/private/pets';
-
-import { useLanguage } from './useLanguage';
-import { usePublicUrl } from './useServerInfo';
 
 type Action = UseMutationResult<unknown, Error, void>;
 
@@ -83,12 +79,4 @@ export function useDismissal(dogId: string, activityId: string, onDone: () => vo
     mutationFn: () => dismissSighting(activityId),
     onSuccess: () => refreshDog(dogId).then(onDone),
   });
-}
-
-/** Gives a function that opens the printable poster, in the app's language. */
-export function usePoster(dogId: string): () => Promise<void> {
-  const { t } = useTranslation();
-  const url = `${usePublicUrl()}/d/${dogId}/poster.pdf?lang=${useLanguage()}`;
-  return () =>
-    openOutside(url).catch(() => showToast({ message: t('errors.unexpected'), tone: 'missing' }));
 }

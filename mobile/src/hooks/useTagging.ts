@@ -1,15 +1,11 @@
-import type { Dog, NearbyDog } from '@kapitaso/contract/dogs';
-import type { CoatColour } from '@kapitaso/contract/vocabulary';
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import type { Dog } from '@kapitaso/contract/dogs';
 import { useState } from 'react';
 
 import type { Objection } from '@/domain/outbox/items';
-import { pinOf, withPlace, type Place } from '@/domain/place';
+import { pinOf, withPlace } from '@/domain/place';
 import { BLANK_TAG, tagFormSchema, type Tag, type TagDraft } from '@/domain/tagForm';
 import { i18n } from '@/i18n/setup';
 import { newId } from '@/platform/ids';
-import { keys } from '@/services/cache/keys';
-import { fetchNearbyDogs } from '@/services/dogs';
 import { carryOver } from '@/services/outbox/sender';
 import { useRefusedDog } from '@/stores/outbox';
 
@@ -58,16 +54,4 @@ export function useTagForm(refusedId: string | undefined): TagFormState {
       if (refused) carryOver(refused.id, { dogId: id, dogName: name });
     },
   };
-}
-
-/** The dogs that the one being tagged could be. Nothing is asked until the pin is confirmed. */
-export function usePossibleMatches(place: Place | null, colours: CoatColour[]): NearbyDog[] {
-  const { data } = useQuery({
-    queryKey: [...keys.dogLists, 'nearby', place?.lat, place?.lng, colours],
-    queryFn: place ? () => fetchNearbyDogs(place, colours) : skipToken,
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-    meta: { unsaved: true },
-  });
-  return place && data ? [...data.items, ...data.lookAlikes] : [];
 }

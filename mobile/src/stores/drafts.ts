@@ -1,6 +1,6 @@
 import { createDeviceStore } from './deviceStore';
 
-export type Draft = Record<string, unknown>;
+type Draft = Record<string, unknown>;
 
 export interface PhotoDestination {
   draftKey: string;

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@kapitaso/contract/limits';
 
 import { createDeviceStore } from './deviceStore';
 
-export interface DeviceSession extends Session {
+interface DeviceSession extends Session {
   isAnonymous: boolean;
 }
 

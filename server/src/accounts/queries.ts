@@ -3,7 +3,7 @@ import type { Account, AccountChange, PushToken } from '@kapitaso/contract/accou
 import { givenOr, sql, takeTurnsOn, type Db } from '../db/database';
 import type { Caller } from './callers';
 
-export type AccountRow = Omit<Account, 'home'>;
+type AccountRow = Omit<Account, 'home'>;
 
 export function selectCaller(db: Db, tokenHash: string): Promise<Caller | undefined> {
   return db.first(sql`

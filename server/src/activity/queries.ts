@@ -37,12 +37,12 @@ export interface EntryRow {
   deleted: boolean;
 }
 
-export interface EntryCursor {
+interface EntryCursor {
   at: string;
   seq: number;
 }
 
-export interface EntryFilter {
+interface EntryFilter {
   dogId: string;
   types?: ActivityType[];
   onlyWithMe?: boolean;
@@ -52,7 +52,7 @@ export interface EntryFilter {
   cursor?: EntryCursor;
 }
 
-export interface GalleryCursor extends EntryCursor {
+interface GalleryCursor extends EntryCursor {
   place: number;
 }
 

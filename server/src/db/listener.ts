@@ -6,7 +6,7 @@ import pg from 'pg';
 import { SECOND_MS } from '@kapitaso/contract/limits';
 
 const CHANNELS = ['live_events', 'caller_changed'] as const;
-export type Channel = (typeof CHANNELS)[number];
+type Channel = (typeof CHANNELS)[number];
 
 const RETRY_MS = 250;
 const HEARTBEAT_MS = 10 * SECOND_MS;

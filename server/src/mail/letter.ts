@@ -3,7 +3,7 @@ import type { Language } from '@kapitaso/contract/vocabulary';
 import { html, type Markup } from '../html';
 import type { Mail } from './mailer';
 
-export interface Letter {
+interface Letter {
   language: Language;
   subject: string;
   heading: string;

@@ -7,7 +7,7 @@ export interface PhotoHolder {
   activityId: string | null;
 }
 
-export interface PhotoAudience {
+interface PhotoAudience {
   /** Nothing shows it yet, and only its uploader knows the key. */
   isUnattached: boolean;
   isPublic: boolean | null;

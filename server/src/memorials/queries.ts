@@ -15,7 +15,7 @@ export interface MemorialRow
   authorId: string | null;
 }
 
-export interface FullMemorialRow
+interface FullMemorialRow
   extends
     MemorialRow,
     Pick<FullMemorial, 'storyBy' | 'litToday' | 'feeders' | 'naming'>,
@@ -24,7 +24,7 @@ export interface FullMemorialRow
   firstBarangayCode: string;
 }
 
-export interface MemorialFilter {
+interface MemorialFilter {
   barangay?: string;
   /** Folded, as names are for searching. */
   namePart?: string | null;

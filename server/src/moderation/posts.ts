@@ -12,7 +12,7 @@ import { emptyRemembrance, selectRemembrance } from '../memorials/remembranceQue
 import { raiseAlert } from '../notifications/alerts';
 import { Refusal } from '../refusal';
 
-export type PostKind = 'profile' | 'activity' | 'message' | 'photo' | 'story';
+type PostKind = 'profile' | 'activity' | 'message' | 'photo' | 'story';
 
 /** Anything that one person put on a dog, and that can be reported or removed. */
 export interface Post {

@@ -3,7 +3,7 @@ import type { NewReport } from '@kapitaso/contract/moderation';
 import { sql, when, type Db } from '../db/database';
 import type { Post } from './posts';
 
-export interface ReportRow {
+interface ReportRow {
   dogId: string;
   createdBy: string | null;
   post: Post;

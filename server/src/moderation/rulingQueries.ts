@@ -8,7 +8,7 @@ export interface QueueRow extends CardRow {
   reports: Report[];
 }
 
-export interface Ruling {
+interface Ruling {
   action: RulingRecord['action'];
   dogId: string;
   reportId: string | null;

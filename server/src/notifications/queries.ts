@@ -8,7 +8,7 @@ import type { AlertText } from './wording';
 
 export type Channel = 'push' | 'mail';
 
-export interface AlertRecord {
+interface AlertRecord {
   kind: Alert['kind'];
   dogId: string;
   userIds: string[];

@@ -6,7 +6,7 @@ export function readAsset(name: string): Buffer {
   return readFileSync(new URL(`assets/${name}`, import.meta.url));
 }
 
-export interface PublicAsset {
+interface PublicAsset {
   /** Changes with the content, so a browser can keep the file for good. */
   url: string;
   type: string;

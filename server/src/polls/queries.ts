@@ -5,7 +5,7 @@ import { inUtc } from '../clock';
 import { sql, type Db, type Sql } from '../db/database';
 import { PLACE_COLUMNS, type DogPlace } from '../dogs/queries';
 
-export interface PollResult {
+interface PollResult {
   name: string;
   votes: number;
   voters: number;

@@ -10,7 +10,7 @@ import { sql, type Db } from '../db/database';
 export type Broadcast =
   { event: DogEvent; points: Point[]; barangays: string[] } | { event: AlertEvent; userId: string };
 
-export interface Broadcaster {
+interface Broadcaster {
   send(broadcast: Broadcast): void;
   stop(): Promise<void>;
 }

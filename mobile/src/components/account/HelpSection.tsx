@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { useLanguage } from '@/hooks/useLanguage';
-import { usePublicUrl, useServerInfo } from '@/hooks/useServerInfo';
+import { usePublicPage } from '@/hooks/usePublicPage';
+import { useServerInfo } from '@/hooks/useServerInfo';
 import { openOutside } from '@/platform/links';
 import { showToast } from '@/platform/toast';
 
@@ -13,10 +13,8 @@ const leavesApp = <Icon name="open-outline" size={18} colour="muted" />;
 
 export function HelpSection(): ReactElement {
   const { t } = useTranslation();
-  const publicUrl = usePublicUrl();
-  const language = useLanguage();
   const email = useServerInfo()?.supportEmail;
-  const openPage = (page: string): unknown => openOutside(`${publicUrl}/${page}?lang=${language}`);
+  const openPage = usePublicPage();
   return (
     <Section minor title={t('account.sections.help')}>
       <RowGroup>

@@ -8,8 +8,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { farewellDraftKey, farewellStep } from '@/domain/memorials';
+import { useDeathReport } from '@/hooks/useDeath';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useDeathReport } from '@/hooks/useMemorial';
 import { readDraft } from '@/stores/drafts';
 
 import { DeathStanding } from './DeathStanding';

@@ -10,8 +10,9 @@ import { PostOptions } from '@/components/reports/PostOptions';
 import { AwaitingReply } from '@/components/ui/AwaitingReply';
 import { Dialog } from '@/components/ui/Dialog';
 import type { MenuChoice } from '@/components/ui/MenuSheet';
+import { useDeathUndo } from '@/hooks/useDeath';
 import { useLifeWords } from '@/hooks/useLifeWords';
-import { retellStory, useDeathUndo, useMemorial } from '@/hooks/useMemorial';
+import { retellStory, useMemorial } from '@/hooks/useMemorial';
 import { useShareDog } from '@/hooks/useShareDog';
 import { placeName } from '@/i18n/placeWords';
 

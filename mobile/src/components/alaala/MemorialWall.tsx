@@ -4,8 +4,8 @@ import { useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChangeHomeButton } from '@/components/place/ChangeHomeButton';
 import { HomeBarangaySheet } from '@/components/place/HomeBarangaySheet';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { PagedList } from '@/components/ui/PagedList';
@@ -73,15 +73,7 @@ export function MemorialWall(): ReactElement {
       {barangay ? (
         <ListHeading
           title={t('alaala.from', { barangay: barangay.name })}
-          action={
-            <Button
-              small
-              look="quiet"
-              label={t('common.change')}
-              aria-label={t('feed.changeHome')}
-              onPress={() => setAskingHome(true)}
-            />
-          }
+          action={<ChangeHomeButton onPress={() => setAskingHome(true)} />}
         />
       ) : (
         (memorials.length > 0 || hasOwnPets) && <ListHeading title={t('alaala.everywhere')} />

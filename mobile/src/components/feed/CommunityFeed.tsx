@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChangeHomeButton } from '@/components/place/ChangeHomeButton';
 import { HomeBarangaySheet } from '@/components/place/HomeBarangaySheet';
-import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Fact';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { Row } from '@/components/ui/Stack';
@@ -31,13 +31,7 @@ export function CommunityFeed(): ReactElement {
         colour="text"
         text={placeName({ barangay: home.name, city: home.city })}
       />
-      <Button
-        small
-        look="quiet"
-        label={t('common.change')}
-        aria-label={t('feed.changeHome')}
-        onPress={() => setAskingHome(true)}
-      />
+      <ChangeHomeButton onPress={() => setAskingHome(true)} />
     </Row>
   );
 

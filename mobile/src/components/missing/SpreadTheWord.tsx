@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FollowButton } from '@/components/following/FollowButton';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
-import { usePoster } from '@/hooks/useMissingPet';
+import { usePublicPage } from '@/hooks/usePublicPage';
 import { useShareDog } from '@/hooks/useShareDog';
 
 interface SpreadTheWordProps {
@@ -19,7 +19,8 @@ const LOOK = { stacked: true, look: 'secondary' } as const;
 export function SpreadTheWord({ dog, message, onUpdate }: SpreadTheWordProps): ReactElement {
   const { t } = useTranslation();
   const share = useShareDog(dog.id, message);
-  const openPoster = usePoster(dog.id);
+  const openPage = usePublicPage();
+  const openPoster = (): Promise<void> => openPage(`d/${dog.id}/poster.pdf`);
   return (
     <Row align="stretch">
       <Button {...LOOK} icon="share-social" label={t('missing.shareLink')} onPress={share} />

@@ -20,8 +20,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/design/theme';
 import { brand, corner, size, space } from '@/design/tokens';
 import { useLanguage } from '@/hooks/useLanguage';
-import { usePublicUrl } from '@/hooks/useServerInfo';
-import { openOutside } from '@/platform/links';
+import { usePublicPage } from '@/hooks/usePublicPage';
 import { prefer } from '@/stores/preferences';
 
 import { SLIDES, WelcomeSlide } from './WelcomeSlide';
@@ -36,7 +35,7 @@ export function Welcome({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const publicUrl = usePublicUrl();
+  const openPage = usePublicPage();
   const language = useLanguage();
   const [shown, setShown] = useState(0);
   const otherLanguage = language === 'en' ? 'fil' : 'en';
@@ -95,10 +94,7 @@ export function Welcome({
           )}
           <Button label={t('start.start')} onPress={onStart} />
         </Column>
-        <Touchable
-          onPress={() => openOutside(`${publicUrl}/rules?lang=${language}`)}
-          style={styles.target}
-        >
+        <Touchable onPress={() => openPage('rules')} style={styles.target}>
           <Text
             variant="caption"
             colour="primary"

@@ -23,7 +23,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { space } from '@/design/tokens';
 import { BLANK_TAG } from '@/domain/tagForm';
-import { usePossibleMatches, useTagForm, type Tagged } from '@/hooks/useTagging';
+import { usePossibleMatches } from '@/hooks/usePossibleMatches';
+import { useTagForm, type Tagged } from '@/hooks/useTagging';
 import { refusalText } from '@/i18n/errorText';
 
 import { PossibleMatches } from './PossibleMatches';

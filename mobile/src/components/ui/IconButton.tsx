@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
-export type IconButtonLook = 'plain' | 'tinted' | 'solid' | 'overPhoto' | 'onDusk';
+type IconButtonLook = 'plain' | 'tinted' | 'solid' | 'overPhoto' | 'onDusk';
 
 const LOOKS: Record<IconButtonLook, { ground?: ColourName; ink: ColourName }> = {
   plain: { ink: 'muted' },

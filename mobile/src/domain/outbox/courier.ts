@@ -1,7 +1,7 @@
 import { firstInLine, photosToUpload, swapPhotos, type OutboxItem } from './items';
 import { judgeFailure, type Verdict } from './verdict';
 
-export interface CourierWorld {
+interface CourierWorld {
   items: () => OutboxItem[];
   record: (item: OutboxItem, verdict: Verdict) => void;
   upload: (photo: string) => Promise<string>;
@@ -9,7 +9,7 @@ export interface CourierWorld {
   now: () => number;
 }
 
-export interface Courier {
+interface Courier {
   /** Sends all that is due, and resolves once nothing is due or under way. */
   sendDue: () => Promise<void>;
 }

@@ -23,7 +23,7 @@ const fields = z.object({
   repeat: z.enum(REPEATS),
 });
 
-export type ReminderDraft = z.input<typeof fields>;
+type ReminderDraft = z.input<typeof fields>;
 
 /** A repeat may start in the past, like last year's vaccine. A one-off there would never alert. */
 export function reminderDraftSchema(

@@ -35,7 +35,6 @@ export const outbox = {
   sendNow: ['Send now', 'Ipadala na'],
   copy: ['Copy text', 'Kopyahin'],
   copied: ['Text copied', 'Nakopya na'],
-  dismiss: ['Dismiss', 'Alisin'],
   discard: ['Discard', 'Itapon'],
   discardTitle: ['Discard this post?', 'Itapon ang post na ito?'],
   discardBody: [

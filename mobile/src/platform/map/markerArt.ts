@@ -4,7 +4,7 @@ import type { MapMarker } from './types';
 export type MarkerFace = Pick<MapMarker, 'look' | 'selected'>;
 export type MarkerInks = Record<'teal' | 'missing' | 'mango' | 'white' | 'ink', string>;
 
-export interface MarkerArt {
+interface MarkerArt {
   width: number;
   height: number;
   /** How far down the picture the marked spot is. */

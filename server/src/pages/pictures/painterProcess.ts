@@ -5,7 +5,7 @@ import { SECOND_MS } from '@kapitaso/contract/limits';
 
 import type { Commission, Outcome } from './painter';
 
-export interface Painter {
+interface Painter {
   /** One at a time. */
   draw(commission: Commission): Promise<Buffer>;
   dismiss(): void;

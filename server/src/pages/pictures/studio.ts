@@ -10,7 +10,7 @@ import { PUBLIC_ASSETS } from '../assets';
 import type { Order } from './painter';
 import { hirePainter } from './painterProcess';
 
-export interface Studio {
+interface Studio {
   make(order: Order): Promise<Buffer>;
   close(): Promise<void>;
 }

@@ -9,7 +9,7 @@ export interface Shape {
   bounds: L.Bounds;
 }
 
-export interface Place extends Point {
+interface Place extends Point {
   name: string;
   fromZoom: number;
 }
