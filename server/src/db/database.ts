@@ -80,8 +80,9 @@ function createDb(kysely: Kysely<unknown>, effects?: (() => void)[]): Db {
     : (query) => outlastDeadlocks(() => query.execute(kysely));
 
   const db: Db = {
-    all: async <Row>(query: Sql) => (await execute(query)).rows as Row[],
-    first: async <Row>(query: Sql) => (await execute(query)).rows[0] as Row | undefined,
+    // V8 comes to make pg's arrays in its old space, where even a dead one keeps its rows alive.
+    all: async <Row>(query: Sql) => (await execute(query)).rows.splice(0) as Row[],
+    first: async <Row>(query: Sql) => (await db.all<Row>(query))[0],
     async one<Row>(query: Sql) {
       const row = await db.first<Row>(query);
       if (!row) throw new Error('A query that must give a row gave none.');

@@ -35,6 +35,8 @@ create table rulings (
   at timestamptz(3) not null
 );
 create index rulings_of_moderator on rulings (created_by);
+-- Moderators are so few that the planner would read every ruling for each account that ends.
+alter table rulings alter created_by set (n_distinct = -1);
 
 create table mutes (
   created_by uuid not null references users on delete cascade,
