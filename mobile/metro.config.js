@@ -9,6 +9,9 @@ config.transformer.getTransformOptions = async () => ({
 
 // Gesture Handler bundles Reanimated wherever it finds it. Only the router's drawer, which we do
 // not use, has it installed, and it would add over 1 MB to the phone app.
-config.resolver.blockList = [config.resolver.blockList, /node_modules[/\\]react-native-reanimated[/\\]/].flat();
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /node_modules[/\\]react-native-reanimated[/\\]/,
+].flat();
 
 module.exports = config;

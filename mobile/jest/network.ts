@@ -10,6 +10,8 @@ const { photo, ...casts } = JSON.parse(process.env.PHONE_TOWN);
 export const town = casts[Platform.OS];
 
 export const network = {
+  /** Takes a request to the server, and brings back its reply. */
+  carry: overSockets,
   /** Every request that was answered, oldest first. */
   answered: [],
   /** Awaited before a reply is handed to the app, so that a test can hold one back. */
@@ -41,29 +43,44 @@ function multipart(parts) {
   return Buffer.concat([...pieces, `--${BOUNDARY}--\r\n`].map((piece) => Buffer.from(piece)));
 }
 
-function send(id, { method, url, headers, data }) {
-  if (data.formData)
+function overSockets({ method, url, headers, formData, body }, signal) {
+  if (formData)
     headers['content-type'] =
       `${headers['content-type'] ?? 'multipart/form-data'}; boundary=${BOUNDARY}`;
-  const fail = (error) => emit('didCompleteNetworkResponse', [id, error.message, false]);
-  const outgoing = request(url, { method, headers, agent: false }, (reply) => {
-    async function handOver(chunks) {
-      const path = url.replace(process.env.EXPO_PUBLIC_API_URL, '');
-      const exchange = { method, path, headers, body: data.string, status: reply.statusCode };
-      await network.beforeReply(exchange);
-      emit('didReceiveNetworkResponse', [id, reply.statusCode, reply.headers, url]);
-      emit('didReceiveNetworkData', [id, Buffer.concat(chunks).toString()]);
-      emit('didCompleteNetworkResponse', [id, null, false]);
-      network.answered.push(exchange);
-    }
-    reply.toArray().then(handOver, fail);
+  return new Promise((resolve, reject) => {
+    request(url, { method, headers, signal, agent: false }, (reply) => {
+      const handOver = (chunks) =>
+        resolve({
+          status: reply.statusCode,
+          headers: reply.headers,
+          text: Buffer.concat(chunks).toString(),
+        });
+      reply.toArray().then(handOver, reject);
+    })
+      .on('error', reject)
+      .end(formData ? multipart(formData) : body);
   });
-  requests.set(id, outgoing);
-  outgoing.on('error', fail).end(data.formData ? multipart(data.formData) : data.string);
+}
+
+function send(id, { method, url, headers, data }) {
+  const path = url.replace(process.env.EXPO_PUBLIC_API_URL, '');
+  const asked = { method, url, path, headers, formData: data.formData, body: data.string };
+  async function handOver(reply) {
+    const exchange = { method, path, headers, body: data.string, status: reply.status };
+    await network.beforeReply(exchange);
+    emit('didReceiveNetworkResponse', [id, reply.status, reply.headers, url]);
+    emit('didReceiveNetworkData', [id, reply.text]);
+    emit('didCompleteNetworkResponse', [id, null, false]);
+    network.answered.push(exchange);
+  }
+  requests.set(id, new AbortController());
+  network
+    .carry(asked, requests.get(id).signal)
+    .then(handOver, (error) => emit('didCompleteNetworkResponse', [id, error.message, false]));
 }
 
 Object.assign(NativeModules.Networking, {
-  abortRequest: (id) => requests.get(id).destroy(),
+  abortRequest: (id) => requests.get(id).abort(),
   sendRequest: Platform.select({
     android: (method, url, id, headers, data) =>
       send(id, { method, url, headers: asRecord(headers), data }),

@@ -1,3 +1,5 @@
+import { write } from '../../jest/scriptedNetwork';
+
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 
@@ -6,10 +8,10 @@ import { replies } from '@/services/cache/client';
 import { readDraft, saveDraft } from '@/stores/drafts';
 import { prefer, usePreferences } from '@/stores/preferences';
 import { addPet, NEW_PET_DRAFT } from '@/stores/private/pets';
+import { keepSession } from '@/stores/session';
 
 import { useAccountDeletion } from './useAccountActions';
 
-jest.mock('@/services/account');
 jest.useFakeTimers();
 
 const wrapper = ({ children }) => (
@@ -17,6 +19,7 @@ const wrapper = ({ children }) => (
 );
 
 test('a deleted account leaves no pin or half-written post behind, and its petsâ€™ drafts stay', async () => {
+  keepSession({ userId: 'nena', token: 'token', isAnonymous: true });
   const kept = [NEW_PET_DRAFT, `farewell:${addPet({ name: 'Choco' }).id}`];
   const drafts = ['tag', 'report:profile:tagpi', ...kept];
   drafts.forEach((key) => saveDraft(key, { note: 'Half written' }));
@@ -24,6 +27,7 @@ test('a deleted account leaves no pin or half-written post behind, and its petsâ
 
   const { result } = renderHook(useAccountDeletion, { wrapper });
   await act(() => result.current.mutateAsync());
+  expect(write).toHaveBeenCalledWith('DELETE', '/account', undefined);
   expect(drafts.filter(readDraft)).toEqual(kept);
   expect(usePreferences.getState()).toMatchObject({ lastArea: null, lastBarangay: null });
 });

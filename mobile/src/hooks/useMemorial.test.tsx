@@ -1,17 +1,17 @@
+import { read, write } from '../../jest/scriptedNetwork';
+
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 
 import { Unreachable } from '@/domain/failures';
-import { read, write } from '@/services/api';
 import { replies } from '@/services/cache/client';
 import { keys } from '@/services/cache/keys';
 import { memorialQuery } from '@/services/cache/memorials';
 import { undoPassing, useOwnPetsStore } from '@/stores/private/pets';
+import { keepSession } from '@/stores/session';
 
 import { useDeathReport, useDeathUndo } from './useDeath';
 import { useMemorial } from './useMemorial';
-
-jest.mock('@/services/api');
 
 const wrapper = ({ children }) => (
   <QueryClientProvider client={replies}>{children}</QueryClientProvider>
@@ -36,6 +36,7 @@ describe('the private pet behind a missing report', () => {
 
   beforeEach(() => {
     jest.useFakeTimers();
+    keepSession({ userId: 'nena', token: 'token', isAnonymous: false });
     replies.clear();
     useOwnPetsStore.setState({ pets: [{ id: 'pet', publicDogId: 'report', farewell: null }] });
     replies.setQueryData(keys.profile('report'), { ownerPetId: 'pet' });

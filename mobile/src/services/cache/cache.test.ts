@@ -1,9 +1,11 @@
+import { read, write } from '../../../jest/scriptedNetwork';
+
 import { InfiniteQueryObserver } from '@tanstack/react-query';
 
 import { Refusal, Unreachable } from '@/domain/failures';
 import { paging } from '@/domain/pages';
-import { read, write } from '@/services/api';
 import { deliver } from '@/services/outbox/deliver';
+import { keepSession } from '@/stores/session';
 
 import { refetchFromTop } from './amend';
 import { replies } from './client';
@@ -12,7 +14,6 @@ import { rememberEdit } from './entries';
 import { keys } from './keys';
 import { markersQuery } from './maps';
 
-jest.mock('@/services/api');
 jest.useFakeTimers();
 
 const at = '2027-01-08T08:00:00.000Z';
@@ -71,6 +72,7 @@ async function send(kind, reply, body = {}) {
 
 // The signal lasts for the write alone, unless a test says otherwise.
 beforeEach(() => {
+  keepSession({ userId: 'nena', token: 'token', isAnonymous: true });
   replies.clear();
   read.mockReset().mockRejectedValue(new Unreachable());
   replies.setQueryData(FEED, paged([card('tagpi')], [card('puti')]));
@@ -127,6 +129,7 @@ test('a reply that was overtaken does not turn the card back', async () => {
   void refreshDog('tagpi');
   await settle();
   void refreshDog('tagpi');
+  await settle();
   await answerNewer({ ...card('tagpi'), lastFedAt: at });
   await answerOlder(card('tagpi'));
   expect(feedCardOf('tagpi').lastFedAt).toBe(at);
