@@ -4,7 +4,7 @@ import { barangayCodeField, bboxField, idField } from './fields';
 import { MOST_WATCHED_DOGS } from './limits';
 import type { ErrorReply } from './errors';
 import type { Alert } from './notifications';
-import type { ActivityType, DogStatus } from './vocabulary';
+import { DOG_STATUSES, type ActivityType, type DogStatus } from './vocabulary';
 
 /** A socket hears of a dog that matches any one of `dogIds`, `bbox` and `barangay`. */
 export const subscriptionSchema = z.object({
@@ -12,6 +12,8 @@ export const subscriptionSchema = z.object({
   dogIds: z.array(idField).max(MOST_WATCHED_DOGS).nullish(),
   bbox: bboxField.nullish(),
   barangay: barangayCodeField.nullish(),
+  /** Narrows `bbox` and `barangay` to the `dog.updated` events of dogs that have this status. */
+  status: z.enum(DOG_STATUSES).nullish(),
   token: z.string().max(200).nullish(),
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;

@@ -35,6 +35,20 @@ describe('live events', () => {
     expect(await stranger.heard()).toEqual([]);
   });
 
+  it('can be narrowed to one status, so that Alaala does not hear of every feeding', async () => {
+    const tagger = await passerBy();
+    const dog = await tagger.tag({ name: 'Bantay' });
+    const watcher = await Watcher.connect(server, { bbox: streetAround(dog), status: 'deceased' });
+    await tagger.log(dog, 'feeding');
+    await tagger.see(dog);
+    expect(await watcher.heard()).toEqual([]);
+
+    await tagger.reportDeath(dog);
+    expect(await watcher.heard()).toEqual([
+      { type: 'dog.updated', dogId: dog.id, status: 'deceased' },
+    ]);
+  });
+
   it('tell of a new dog, and of its move in both places', async () => {
     const [from, to] = [freshPlace(), freshPlace()];
     const left = await Watcher.connect(server, { bbox: streetAround(from) });

@@ -23,8 +23,9 @@ interface DogFeed {
   refresh: () => Promise<void>;
 }
 
-function interestIn({ barangay, followed }: FeedScope, dogs: Dog[]): Interest {
-  if (followed) return { dogIds: dogs.map(({ id }) => id) };
+/** Once there is news, hearing more of it would only cost data: the cards alone are watched. */
+function interestIn({ barangay, followed }: FeedScope, dogs: Dog[], hasNews: boolean): Interest {
+  if (followed || hasNews) return { dogIds: dogs.map(({ id }) => id) };
   return barangay ? { barangay } : { bbox: WHOLE_COUNTRY };
 }
 
@@ -61,7 +62,7 @@ export function useDogFeed(scope: FeedScope, isAtTop: () => boolean): DogFeed {
     return refetchFromTop(queryKey);
   }
 
-  useLiveEvents(interestIn(scope, dogs), (event) => {
+  useLiveEvents(interestIn(scope, dogs, hasNews), (event) => {
     if (event.type === 'notification.created') return;
     if (event.type === 'reconnected') return isAtTop() ? void refresh() : setHasNews(true);
     const card = dogs.find(({ id }) => id === event.dogId);

@@ -70,7 +70,8 @@ export function useLiveMemorials(barangay: string | undefined, shown: Memorial[]
     await Promise.all(open.map(([queryKey]) => refetchFromTop(queryKey)));
   }
 
-  useLiveEvents(barangay ? { barangay } : { bbox: WHOLE_COUNTRY }, (event) => {
+  const where = barangay ? { barangay } : { bbox: WHOLE_COUNTRY };
+  useLiveEvents({ ...where, status: 'deceased', dogIds: shown.map(memorialId) }, (event) => {
     if (event.type === 'dog.updated' && event.status !== 'deceased') {
       if (shown.some(({ dog }) => dog.id === event.dogId)) void refreshDog(event.dogId);
     } else if (event.type === 'dog.updated' || event.type === 'reconnected') {

@@ -13,7 +13,7 @@ import { onForegroundChange } from '@/platform/foreground';
 import { onBackOnline } from '@/stores/connection';
 import { currentToken, useSessionStore } from '@/stores/session';
 
-export type Interest = Pick<Subscription, 'dogIds' | 'bbox' | 'barangay'>;
+export type Interest = Pick<Subscription, 'dogIds' | 'bbox' | 'barangay' | 'status'>;
 
 export const WHOLE_COUNTRY: Bbox = [112, 3, 128, 22];
 
@@ -46,6 +46,7 @@ function sendSubscription(): void {
     ),
     bbox: interests.find(({ bbox }) => bbox)?.bbox,
     barangay: interests.find(({ barangay }) => barangay)?.barangay,
+    status: interests.find(({ status }) => status)?.status,
     token: currentToken(),
   };
   const message = JSON.stringify(subscription);

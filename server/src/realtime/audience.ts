@@ -18,9 +18,11 @@ interface Watcher extends Omit<Subscription, 'type'> {
 type DogBroadcast = Extract<Broadcast, { points: unknown }>;
 type AlertBroadcast = Extract<Broadcast, { userId: unknown }>;
 
-function isWatching({ dogIds, bbox, barangay }: Watcher, news: DogBroadcast): boolean {
+function isWatching({ dogIds, bbox, barangay, status }: Watcher, news: DogBroadcast): boolean {
+  const { event } = news;
+  if (dogIds?.includes(event.dogId)) return true;
+  if (status && (event.type !== 'dog.updated' || event.status !== status)) return false;
   return Boolean(
-    dogIds?.includes(news.event.dogId) ||
     (barangay && news.barangays.includes(barangay)) ||
     (bbox && news.points.some((point) => bboxHolds(bbox, point))),
   );
@@ -45,14 +47,14 @@ export class Audience {
 
   /** Replaces the socket's last subscription. */
   async subscribe(socket: WebSocket, subscription: Subscription): Promise<void> {
-    const { token, dogIds, bbox, barangay } = subscription;
+    const { token, dogIds, bbox, barangay, status } = subscription;
     const userId = token ? (await this.ctx.callers.identify(token))?.id : undefined;
     if (token && !userId) throw new Refusal('unauthorized');
     if (socket.readyState !== socket.OPEN) return;
 
     this.remove(socket);
     // Every event visits every watcher, which is quick only while they all have one shape.
-    this.#watchers.set(socket, { token, dogIds, bbox, barangay, userId });
+    this.#watchers.set(socket, { token, dogIds, bbox, barangay, status, userId });
     if (userId)
       this.#socketsOfUser.set(userId, new Set(this.#socketsOfUser.get(userId)).add(socket));
     this.send(socket, { type: 'subscribed' });
