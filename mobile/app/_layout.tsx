@@ -8,7 +8,7 @@ import { AccountUpkeep } from '@/components/account/AccountUpkeep';
 import { AppColumn } from '@/components/frame/AppColumn';
 import { AppStack } from '@/components/frame/AppStack';
 import { Toasts } from '@/components/ui/Toasts';
-import { useLaunch } from '@/hooks/useLaunch';
+import { useLaunch } from '@/hooks/launch/useLaunch';
 import { crashReporter } from '@/platform/crashReports';
 
 export { CrashScreen as ErrorBoundary } from '@/components/frame/CrashScreen';

@@ -6,7 +6,7 @@ import { Screen } from '@/components/frame/Screen';
 import { AlertCard } from '@/components/inbox/AlertCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
-import { useInbox } from '@/hooks/useInbox';
+import { useInbox } from '@/hooks/alerts/useInbox';
 import { useIsSignedIn } from '@/stores/session';
 
 export default function InboxRoute(): ReactElement {

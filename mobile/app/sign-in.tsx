@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { deferred } from '@/components/deferred/deferred';
 import { SignInFrame } from '@/components/signIn/SignInFrame';
+import { settleSignInGate, SIGN_IN_REASONS } from '@/hooks/account/useSignInGate';
 import { useGoBack } from '@/hooks/useGoBack';
-import { settleSignInGate, SIGN_IN_REASONS } from '@/hooks/useSignInGate';
 import { useIsSignedIn } from '@/stores/session';
 import { isStillGood, useSignInProgress } from '@/stores/signInProgress';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Welcome } from '@/components/start/Welcome';
 import { isTabLink } from '@/domain/links';
-import { useStart } from '@/hooks/useStart';
+import { useStart } from '@/hooks/launch/useStart';
 import { useSessionStore } from '@/stores/session';
 
 export default function StartRoute(): ReactElement {

@@ -9,9 +9,9 @@ import { SignInFrame } from '@/components/signIn/SignInFrame';
 import { AwaitingReply } from '@/components/ui/AwaitingReply';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { isRefusal } from '@/domain/failures';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLinkOwner, useSignInProof } from '@/hooks/account/useSignIn';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useLinkOwner, useSignInProof } from '@/hooks/useSignIn';
 import { useIsSignedIn } from '@/stores/session';
 import { useSignInProgress } from '@/stores/signInProgress';
 

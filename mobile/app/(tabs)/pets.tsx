@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/frame/TabScreen';
 import { deferred } from '@/components/deferred/deferred';
+import { TabScreen } from '@/components/frame/TabScreen';
 
 const OwnPetList = deferred('OwnPetList');
 

@@ -1,5 +1,6 @@
+import { storyFormSchema } from '@/domain/forms/storyForms';
+
 import { farewellStep, remembrancesWithPending, withOpening } from './memorials';
-import { storyFormSchema } from './storyForms';
 
 afterEach(() => jest.useRealTimers());
 

@@ -1,7 +1,7 @@
 import type { Profile, TrailPoint } from '@kapitaso/contract/dogs';
 import { bboxCentre, type Bbox, type Point } from '@kapitaso/contract/geo';
 
-import { areaAround, degreesOf, heightOf, unionOf, widthOf } from './mapAreas';
+import { areaAround, degreesOf, heightOf, unionOf, widthOf } from '@/domain/map/mapAreas';
 
 export interface TrailStop extends TrailPoint {
   number: number;

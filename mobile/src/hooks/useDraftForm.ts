@@ -10,7 +10,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 
-import type { FormProblem } from '@/domain/formFields';
+import type { FormProblem } from '@/domain/forms/formFields';
 import { i18n } from '@/i18n/setup';
 import { readDraft, saveDraft } from '@/stores/drafts';
 

@@ -2,8 +2,8 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WithDog } from '@/components/profile/WithDog';
 import { deferred } from '@/components/deferred/deferred';
+import { WithDog } from '@/components/profile/WithDog';
 import { canCorrectTag } from '@/domain/naming';
 
 const TagCorrectionForm = deferred('TagCorrectionForm');

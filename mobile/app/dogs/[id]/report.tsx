@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WithDog } from '@/components/profile/WithDog';
 import { deferred } from '@/components/deferred/deferred';
+import { WithDog } from '@/components/profile/WithDog';
 
 const ReportForm = deferred('ReportForm');
 

@@ -2,8 +2,8 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WithPet } from '@/components/pets/WithPet';
 import { deferred } from '@/components/deferred/deferred';
+import { WithPet } from '@/components/pets/WithPet';
 import { findReminder } from '@/stores/private/reminders';
 
 const ReminderEditor = deferred('ReminderEditor');

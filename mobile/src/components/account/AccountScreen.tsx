@@ -7,7 +7,7 @@ import { FailureNotice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { APP_VERSION } from '@/config/settings';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useHasSession } from '@/stores/session';
 
 import { AlertChoicesSection } from './AlertChoicesSection';

@@ -10,7 +10,7 @@ import { Column } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/design/tokens';
-import { useAccountChange } from '@/hooks/useAccount';
+import { useAccountChange } from '@/hooks/account/useAccount';
 import { useIsSignedIn } from '@/stores/session';
 
 import { NotificationsOffNotice } from './NotificationsOffNotice';

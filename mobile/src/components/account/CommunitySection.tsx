@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { useUnmuting } from '@/hooks/useAccountActions';
+import { useUnmuting } from '@/hooks/account/useAccountActions';
 import { useOutboxStore } from '@/stores/outbox';
 
 function UnmuteDialog({ onClose }: { onClose: () => void }): ReactElement {

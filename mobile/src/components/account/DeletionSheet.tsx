@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useAccountDeletion } from '@/hooks/useAccountActions';
+import { useAccountDeletion } from '@/hooks/account/useAccountActions';
 import { useIsSignedIn } from '@/stores/session';
 
 import { UnsentNotice } from './UnsentNotice';

@@ -6,8 +6,8 @@ import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { displayNameFormSchema } from '@/domain/accountForms';
-import { useAccountChange } from '@/hooks/useAccount';
+import { displayNameFormSchema } from '@/domain/forms/accountForms';
+import { useAccountChange } from '@/hooks/account/useAccount';
 import { useDraftForm } from '@/hooks/useDraftForm';
 
 interface DisplayNameSheetProps {

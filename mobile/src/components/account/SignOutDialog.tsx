@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { useSignOut } from '@/hooks/useAccountActions';
+import { useSignOut } from '@/hooks/account/useAccountActions';
 import { useOutboxItems } from '@/stores/outbox';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {

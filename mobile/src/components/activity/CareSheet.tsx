@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { NoteField } from '@/components/form/DogFields';
-import { CARE_TYPES, careFormSchema } from '@/domain/entryForms';
+import { CARE_TYPES, careFormSchema } from '@/domain/forms/entryForms';
 
 import { EntrySheet, type EntrySheetHost } from './EntrySheet';
 

@@ -5,10 +5,10 @@ import { NoteField } from '@/components/form/DogFields';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { noteOnlySchema } from '@/domain/entryForms';
+import { noteOnlySchema } from '@/domain/forms/entryForms';
 import type { Entry } from '@/domain/timeline';
+import { useNoteEdit } from '@/hooks/activity/useEntryActions';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useNoteEdit } from '@/hooks/useEntryActions';
 
 export function EditNoteSheet({
   entry,

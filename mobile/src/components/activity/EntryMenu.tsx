@@ -8,7 +8,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Entry } from '@/domain/timeline';
-import { useEntryActions } from '@/hooks/useEntryActions';
+import { useEntryActions } from '@/hooks/activity/useEntryActions';
 
 import { EditNoteSheet } from './EditNoteSheet';
 

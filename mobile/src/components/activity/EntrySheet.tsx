@@ -7,8 +7,8 @@ import type { z } from 'zod';
 import { PhotosField } from '@/components/form/PhotosField';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { useEntryActions, type NewEntry } from '@/hooks/activity/useEntryActions';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useEntryActions, type NewEntry } from '@/hooks/useEntryActions';
 
 export interface EntrySheetHost {
   dog: Dog;

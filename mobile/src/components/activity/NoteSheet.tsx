@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConditionsField, NoteField } from '@/components/form/DogFields';
-import { noteFormSchema } from '@/domain/entryForms';
+import { noteFormSchema } from '@/domain/forms/entryForms';
 
 import { EntrySheet, type EntrySheetHost } from './EntrySheet';
 

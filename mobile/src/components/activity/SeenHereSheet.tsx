@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NoteField } from '@/components/form/DogFields';
 import { PlaceField } from '@/components/form/PlaceField';
-import { seenFormSchema } from '@/domain/entryForms';
+import { seenFormSchema } from '@/domain/forms/entryForms';
 
 import { EntrySheet, type EntrySheetHost } from './EntrySheet';
 

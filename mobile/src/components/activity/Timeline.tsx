@@ -15,7 +15,7 @@ import {
   type TimelineFilter,
   type TimelineRow,
 } from '@/domain/timeline';
-import { useTimeline } from '@/hooks/useTimeline';
+import { useTimeline } from '@/hooks/activity/useTimeline';
 import { useTimeWords } from '@/hooks/useTimeWords';
 
 import { EntryCard } from './EntryCard';

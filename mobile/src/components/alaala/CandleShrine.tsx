@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useLifeWords } from '@/hooks/useLifeWords';
-import { useCandle } from '@/hooks/useMemorial';
+import { useLifeWords } from '@/hooks/alaala/useLifeWords';
+import { useCandle } from '@/hooks/alaala/useMemorial';
 
 import { Shrine } from './Shrine';
 

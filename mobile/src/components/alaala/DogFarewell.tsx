@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { farewellDraftKey, farewellStep } from '@/domain/memorials';
-import { useDeathReport } from '@/hooks/useDeath';
+import { useDeathReport } from '@/hooks/alaala/useDeath';
 import { useGoBack } from '@/hooks/useGoBack';
 import { readDraft } from '@/stores/drafts';
 

@@ -10,10 +10,10 @@ import { PostOptions } from '@/components/reports/PostOptions';
 import { AwaitingReply } from '@/components/ui/AwaitingReply';
 import { Dialog } from '@/components/ui/Dialog';
 import type { MenuChoice } from '@/components/ui/MenuSheet';
-import { useDeathUndo } from '@/hooks/useDeath';
-import { useLifeWords } from '@/hooks/useLifeWords';
-import { retellStory, useMemorial } from '@/hooks/useMemorial';
-import { useShareDog } from '@/hooks/useShareDog';
+import { useDeathUndo } from '@/hooks/alaala/useDeath';
+import { useLifeWords } from '@/hooks/alaala/useLifeWords';
+import { retellStory, useMemorial } from '@/hooks/alaala/useMemorial';
+import { useShareDog } from '@/hooks/dogs/useShareDog';
 import { placeName } from '@/i18n/placeWords';
 
 import { CandleShrine } from './CandleShrine';

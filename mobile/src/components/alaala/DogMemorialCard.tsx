@@ -3,8 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Fact } from '@/components/ui/Fact';
-import { useLifeWords } from '@/hooks/useLifeWords';
-import { openMemorial } from '@/hooks/useMemorialLists';
+import { useLifeWords } from '@/hooks/alaala/useLifeWords';
+import { openMemorial } from '@/hooks/alaala/useMemorialLists';
 
 import { MemorialCard } from './MemorialCard';
 

@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { corner } from '@/design/tokens';
 import { farewellDraftKey } from '@/domain/memorials';
-import { useStoryForm, type SaveStory } from '@/hooks/useStoryForm';
+import { useStoryForm, type SaveStory } from '@/hooks/alaala/useStoryForm';
 
 import { DuskSky } from './DuskSky';
 import { Niche } from './Niche';

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/design/theme';
 import { shadow, space } from '@/design/tokens';
-import { useGallery } from '@/hooks/useMemorial';
+import { useGallery } from '@/hooks/alaala/useMemorial';
 import { useTimeWords } from '@/hooks/useTimeWords';
 
 import { Passage } from './Passage';

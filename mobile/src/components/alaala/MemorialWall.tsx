@@ -12,7 +12,11 @@ import { PagedList } from '@/components/ui/PagedList';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Column } from '@/components/ui/Stack';
 import { memorialId } from '@/domain/memorials';
-import { useLiveMemorials, useMemorialList, useMemorialSearch } from '@/hooks/useMemorialLists';
+import {
+  useLiveMemorials,
+  useMemorialList,
+  useMemorialSearch,
+} from '@/hooks/alaala/useMemorialLists';
 import { usePreferences } from '@/stores/preferences';
 import { useOwnPets } from '@/stores/private/pets';
 

@@ -11,7 +11,7 @@ import type { MenuChoice } from '@/components/ui/MenuSheet';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/design/tokens';
 import type { PetFarewell, PrivatePet } from '@/domain/pets';
-import { useLifeWords } from '@/hooks/useLifeWords';
+import { useLifeWords } from '@/hooks/alaala/useLifeWords';
 import { undoPassing, updatePet } from '@/stores/private/pets';
 
 import { Shrine } from './Shrine';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/Stack';
 import { nameMatches } from '@/domain/memorials';
-import { useLifeWords } from '@/hooks/useLifeWords';
+import { useLifeWords } from '@/hooks/alaala/useLifeWords';
 import { useOwnPets } from '@/stores/private/pets';
 
 import { ListHeading } from './ListHeading';

@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { corner, size, space } from '@/design/tokens';
 import { memorialId } from '@/domain/memorials';
-import { useLifeWords } from '@/hooks/useLifeWords';
-import { openMemorial, type MemorialList } from '@/hooks/useMemorialLists';
+import { useLifeWords } from '@/hooks/alaala/useLifeWords';
+import { openMemorial, type MemorialList } from '@/hooks/alaala/useMemorialLists';
 import { useIsManilaToday } from '@/hooks/useTimeWords';
 
 import { Candle } from './Candle';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PostOptions } from '@/components/reports/PostOptions';
 import { Dialog } from '@/components/ui/Dialog';
-import { useRemembranceDeletion } from '@/hooks/useRemembrances';
+import { useRemembranceDeletion } from '@/hooks/alaala/useRemembrances';
 
 interface RemembranceOptionsProps {
   dog: Profile;

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { remembranceFormSchema } from '@/domain/storyForms';
+import { remembranceFormSchema } from '@/domain/forms/storyForms';
+import { leaveRemembrance } from '@/hooks/alaala/useRemembrances';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { leaveRemembrance } from '@/hooks/useRemembrances';
 
 interface RemembranceSheetProps {
   dog: Dog;

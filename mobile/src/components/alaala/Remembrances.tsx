@@ -11,8 +11,8 @@ import { PagedList } from '@/components/ui/PagedList';
 import { PinnedBar } from '@/components/ui/PinnedBar';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/design/tokens';
+import { useRemembrances } from '@/hooks/alaala/useRemembrances';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { useRemembrances } from '@/hooks/useRemembrances';
 
 import { Passage } from './Passage';
 import { RemembranceCard } from './RemembranceCard';

@@ -14,7 +14,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { space, textStyles } from '@/design/tokens';
 import { Unreachable } from '@/domain/failures';
-import type { StoryForm } from '@/hooks/useStoryForm';
+import type { StoryForm } from '@/hooks/alaala/useStoryForm';
 import { useNow } from '@/hooks/useTimeWords';
 
 const PROMPTS = ['met', 'habit', 'loved', 'missed'] as const;

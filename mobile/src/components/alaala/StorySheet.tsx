@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/ui/Sheet';
-import type { Story } from '@/domain/storyForms';
-import { useStoryForm, type SaveStory } from '@/hooks/useStoryForm';
+import type { Story } from '@/domain/forms/storyForms';
+import { useStoryForm, type SaveStory } from '@/hooks/alaala/useStoryForm';
 
 import { StoryFields, StorySubmit } from './StoryFields';
 

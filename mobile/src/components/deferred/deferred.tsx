@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { createElement, type ComponentType, type ReactElement } from 'react';
 
 import { AwaitingReply } from '@/components/ui/AwaitingReply';
-import { codeQuery } from '@/hooks/codeQuery';
+import { codeQuery } from '@/hooks/launch/codeQuery';
 
 import type * as screens from './screens';
 

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/design/theme';
 import { size, space } from '@/design/tokens';
 import type { MaybePending } from '@/domain/outbox/pending';
-import { useEntryActions } from '@/hooks/useEntryActions';
+import { useEntryActions } from '@/hooks/activity/useEntryActions';
 import { useTimeWords } from '@/hooks/useTimeWords';
 
 /** Its button is on the left, where the floating Tag button never covers it. */

@@ -11,7 +11,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Column, Row } from '@/components/ui/Stack';
 import { corner, shadow, size, space } from '@/design/tokens';
 import type { FeedScope } from '@/domain/feed';
-import { useDogFeed } from '@/hooks/useDogFeed';
+import { useDogFeed } from '@/hooks/dogs/useDogFeed';
 
 import { DogCard } from './DogCard';
 import { EmptyFeed } from './EmptyFeed';

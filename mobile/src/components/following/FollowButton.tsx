@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { useFollowing } from '@/hooks/useFollowing';
+import { useFollowing } from '@/hooks/dogs/useFollowing';
 
 export function FollowButton({ dog }: { dog: Profile }): ReactElement {
   const { t } = useTranslation();

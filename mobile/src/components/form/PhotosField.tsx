@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/design/theme';
 import { corner, size, space } from '@/design/tokens';
-import { usePhotoIntake } from '@/hooks/usePhotoIntake';
+import { usePhotoIntake } from '@/hooks/photos/usePhotoIntake';
 import type { PhotoSource } from '@/platform/photos/picker';
 
 import { Field, type Bound } from './Field';

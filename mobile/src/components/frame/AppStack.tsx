@@ -2,9 +2,9 @@ import { router, Stack, useNavigationContainerRef } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { deferredScreensQuery } from '@/components/deferred/deferred';
-import { useIdleChores } from '@/hooks/useIdleChores';
-import { useReminderAlarms } from '@/hooks/useReminderAlarms';
-import { useServerSync } from '@/hooks/useServerSync';
+import { useIdleChores } from '@/hooks/launch/useIdleChores';
+import { useServerSync } from '@/hooks/launch/useServerSync';
+import { useReminderAlarms } from '@/hooks/reminders/useReminderAlarms';
 import { useSessionStore } from '@/stores/session';
 
 function returnToStart(screen?: { name: string }): void {

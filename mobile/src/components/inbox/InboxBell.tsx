@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/design/theme';
 import { corner, space } from '@/design/tokens';
-import { useUnreadCount } from '@/hooks/useInbox';
+import { useUnreadCount } from '@/hooks/alerts/useInbox';
 
 const MOST_COUNTED = 9;
 

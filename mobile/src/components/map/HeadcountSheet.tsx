@@ -8,8 +8,8 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { space } from '@/design/tokens';
-import { inFeedOrder, type Headcount } from '@/domain/packs';
-import { useCountedDogs } from '@/hooks/useCountedDogs';
+import { inFeedOrder, type Headcount } from '@/domain/map/packs';
+import { useCountedDogs } from '@/hooks/map/useCountedDogs';
 
 import { PinRow } from './PinRow';
 

@@ -1,7 +1,7 @@
 import type { MapPin } from '@kapitaso/contract/map';
 import type { TFunction } from 'i18next';
 
-import type { Pack } from '@/domain/packs';
+import type { Pack } from '@/domain/map/packs';
 import { abridged, type TrailStop } from '@/domain/trail';
 import type { TimeWords } from '@/i18n/timeWords';
 import type { MapMarker } from '@/platform/map/types';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useTimeline } from '@/hooks/useTimeline';
+import { useTimeline } from '@/hooks/activity/useTimeline';
 import { useTimeWords } from '@/hooks/useTimeWords';
 
 /** The owner's newest update, which sightings would otherwise push down the list. */

@@ -7,7 +7,7 @@ import { Field, type Bound } from '@/components/form/Field';
 import { MomentField } from '@/components/form/MomentField';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
-import { NOW } from '@/domain/missingForms';
+import { NOW } from '@/domain/forms/missingForms';
 import { useNow } from '@/hooks/useTimeWords';
 
 const MINUTES_AGO = { now: 0, halfHour: 30, hour: 60, threeHours: 180, day: 24 * 60, other: 0 };

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { FollowButton } from '@/components/following/FollowButton';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
+import { useShareDog } from '@/hooks/dogs/useShareDog';
 import { usePublicPage } from '@/hooks/usePublicPage';
-import { useShareDog } from '@/hooks/useShareDog';
 
 interface SpreadTheWordProps {
   dog: Profile;

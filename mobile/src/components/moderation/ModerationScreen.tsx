@@ -7,7 +7,7 @@ import { AwaitingReply } from '@/components/ui/AwaitingReply';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { space } from '@/design/tokens';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 
 import { MODERATION_VIEWS, type ModerationView } from './ModerationList';
 import { ReportQueue } from './ReportQueue';

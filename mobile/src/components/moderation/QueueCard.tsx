@@ -12,7 +12,7 @@ import { PhotoTiles } from '@/components/ui/PhotoTiles';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/design/theme';
-import type { Ruling } from '@/hooks/useModeration';
+import type { Ruling } from '@/hooks/moderation/useModeration';
 import { placeName } from '@/i18n/placeWords';
 
 import { ReportDetails } from './ReportDetails';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { PhotoViewer } from '@/components/ui/PhotoViewer';
-import { useReportQueue, useRuling, type Ruling } from '@/hooks/useModeration';
+import { useReportQueue, useRuling, type Ruling } from '@/hooks/moderation/useModeration';
 
 import { ModerationList } from './ModerationList';
 import { QueueCard } from './QueueCard';

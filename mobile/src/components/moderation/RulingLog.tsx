@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
-import { useRulingLog } from '@/hooks/useModeration';
+import { useRulingLog } from '@/hooks/moderation/useModeration';
 import { useTimeWords } from '@/hooks/useTimeWords';
 
 import { ModerationList } from './ModerationList';

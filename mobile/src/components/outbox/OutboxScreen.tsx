@@ -5,7 +5,7 @@ import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
-import { useOutboxActions } from '@/hooks/useOutboxActions';
+import { useOutboxActions } from '@/hooks/outbox/useOutboxActions';
 import { useOutboxStore } from '@/stores/outbox';
 
 import { OutboxCard } from './OutboxCard';

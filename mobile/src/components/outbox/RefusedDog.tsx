@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { Objection } from '@/domain/outbox/items';
-import { useMendingRoute } from '@/hooks/useMendingRoute';
+import { useMendingRoute } from '@/hooks/outbox/useMendingRoute';
 import { refusalText } from '@/i18n/errorText';
 
 interface RefusedDogProps {

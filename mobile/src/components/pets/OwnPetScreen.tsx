@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import type { PrivatePet } from '@/domain/pets';
-import { useOpenReport } from '@/hooks/useOwnReports';
+import { useOpenReport } from '@/hooks/missing/useOwnReports';
 
 import { AboutPet } from './AboutPet';
 import { BirthdayTiles } from './BirthdayTiles';

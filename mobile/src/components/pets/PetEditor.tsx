@@ -10,7 +10,7 @@ import { UnsavedDraft } from '@/components/form/UnsavedDraft';
 import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Fact';
-import { PET_LIMITS, petDraftOf, petDraftSchema } from '@/domain/petDraft';
+import { PET_LIMITS, petDraftOf, petDraftSchema } from '@/domain/forms/petDraft';
 import type { PetDetails, PrivatePet } from '@/domain/pets';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useNow } from '@/hooks/useTimeWords';

@@ -12,7 +12,7 @@ import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/design/tokens';
-import { useBarangaySearch } from '@/hooks/useBarangaySearch';
+import { useBarangaySearch } from '@/hooks/place/useBarangaySearch';
 
 interface BarangayChooserProps {
   near: Point | null;

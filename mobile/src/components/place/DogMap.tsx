@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useMapBackdrop } from '@/hooks/useMapBackdrop';
+import { useMapBackdrop } from '@/hooks/place/useMapBackdrop';
 import { MapCanvas } from '@/platform/map/MapCanvas';
 import type { MapCanvasProps } from '@/platform/map/types';
 

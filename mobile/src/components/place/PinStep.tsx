@@ -10,7 +10,7 @@ import { PinnedBar } from '@/components/ui/PinnedBar';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { space, textStyles } from '@/design/tokens';
-import { usePinPlacement } from '@/hooks/usePinPlacement';
+import { usePinPlacement } from '@/hooks/place/usePinPlacement';
 import { confirmByTouch } from '@/platform/haptics';
 import type { MapHandle } from '@/platform/map/types';
 import { prefer } from '@/stores/preferences';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Place } from '@/domain/place';
-import { useBarangaySuggestions } from '@/hooks/useBarangaySuggestions';
+import { useBarangaySuggestions } from '@/hooks/place/useBarangaySuggestions';
 import { useCoalesced } from '@/hooks/useCoalesced';
 import { prefer, usePreferences } from '@/stores/preferences';
 

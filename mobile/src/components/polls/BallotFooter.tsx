@@ -9,8 +9,8 @@ import { FailureNotice, Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Unreachable } from '@/domain/failures';
-import { usePollMove } from '@/hooks/usePollMove';
-import { useShareDog } from '@/hooks/useShareDog';
+import { usePollMove } from '@/hooks/dogs/usePollMove';
+import { useShareDog } from '@/hooks/dogs/useShareDog';
 import { placeName } from '@/i18n/placeWords';
 import { useIsOnline } from '@/stores/connection';
 

@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { corner } from '@/design/tokens';
-import { useShareDog } from '@/hooks/useShareDog';
+import { useShareDog } from '@/hooks/dogs/useShareDog';
 import { placeName } from '@/i18n/placeWords';
 
 import { OptionRow } from './OptionRow';

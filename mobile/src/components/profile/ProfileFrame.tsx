@@ -19,8 +19,8 @@ import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/design/theme';
 import { size, space } from '@/design/tokens';
 import type { MaybePending } from '@/domain/outbox/pending';
+import { useShareDog } from '@/hooks/dogs/useShareDog';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useShareDog } from '@/hooks/useShareDog';
 
 import { deathChoice, reportChoice } from './concerns';
 import { ProfileHero } from './ProfileHero';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MissingProfile } from '@/components/missing/MissingProfile';
 import { SightingSheets } from '@/components/missing/sighting/SightingSheets';
-import { usePetOfRefusedReport } from '@/hooks/useOwnReports';
+import { usePetOfRefusedReport } from '@/hooks/missing/useOwnReports';
 
 import { StrayProfile } from './StrayProfile';
 import { WithDog } from './WithDog';

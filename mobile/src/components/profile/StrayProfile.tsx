@@ -14,7 +14,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { canCorrectName, canCorrectTag } from '@/domain/naming';
 import type { MaybePending } from '@/domain/outbox/pending';
-import { useEntryActions } from '@/hooks/useEntryActions';
+import { useEntryActions } from '@/hooks/activity/useEntryActions';
 import { placeName } from '@/i18n/placeWords';
 
 import { CareFigures } from './CareFigures';

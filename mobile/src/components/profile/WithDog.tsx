@@ -8,7 +8,7 @@ import { RefusedDog } from '@/components/outbox/RefusedDog';
 import { AwaitingReply } from '@/components/ui/AwaitingReply';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { MaybePending } from '@/domain/outbox/pending';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/dogs/useProfile';
 
 interface WithDogProps {
   /** Shown until the dog is there. */

@@ -10,7 +10,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/design/tokens';
 import { STANDINGS, type AgendaItem } from '@/domain/reminders/reminder';
-import { useAgenda } from '@/hooks/useAgenda';
+import { useAgenda } from '@/hooks/reminders/useAgenda';
 
 import { AgendaRow } from './AgendaRow';
 import { AlertNotices } from './AlertNotices';

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/design/tokens';
 import type { AgendaItem } from '@/domain/reminders/reminder';
-import { toggleTick } from '@/hooks/reminderActions';
+import { toggleTick } from '@/hooks/reminders/reminderActions';
 import { useTimeWords } from '@/hooks/useTimeWords';
 
 import { REMINDER_LOOKS } from './looks';

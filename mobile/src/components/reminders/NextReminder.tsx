@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/design/theme';
 import { mostPressing } from '@/domain/reminders/reminder';
-import { useAgenda } from '@/hooks/useAgenda';
+import { useAgenda } from '@/hooks/reminders/useAgenda';
 import { useTimeWords } from '@/hooks/useTimeWords';
 
 import { REMINDER_LOOKS } from './looks';

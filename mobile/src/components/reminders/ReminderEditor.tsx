@@ -18,7 +18,7 @@ import type { PrivatePet } from '@/domain/pets';
 import { REPEATS } from '@/domain/reminders/calendar';
 import { reminderDraftOf, reminderDraftSchema } from '@/domain/reminders/draft';
 import type { Reminder } from '@/domain/reminders/reminder';
-import { deleteWithUndo, saveAndAsk } from '@/hooks/reminderActions';
+import { deleteWithUndo, saveAndAsk } from '@/hooks/reminders/reminderActions';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useNow } from '@/hooks/useTimeWords';

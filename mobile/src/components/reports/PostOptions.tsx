@@ -8,7 +8,7 @@ import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { FailureNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
-import { useMuteAuthor } from '@/hooks/useReporting';
+import { useMuteAuthor } from '@/hooks/moderation/useReporting';
 
 interface PostOptionsProps {
   dog: Pick<Dog, 'id' | 'kind'>;

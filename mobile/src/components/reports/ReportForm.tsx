@@ -14,10 +14,10 @@ import { Photo } from '@/components/ui/Photo';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { corner, size } from '@/design/tokens';
-import { reasonsFor, reportFormSchema, subjectOf } from '@/domain/reportForm';
+import { reasonsFor, reportFormSchema, subjectOf } from '@/domain/forms/reportForm';
+import { useSendReport } from '@/hooks/moderation/useReporting';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useSendReport } from '@/hooks/useReporting';
 
 import { ReasonChoices } from './ReasonChoices';
 

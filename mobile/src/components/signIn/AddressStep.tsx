@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Fact';
 import { FailureNotice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
-import { addressFormSchema } from '@/domain/accountForms';
+import { addressFormSchema } from '@/domain/forms/accountForms';
+import { useSignInMail } from '@/hooks/account/useSignIn';
+import type { SignInReason } from '@/hooks/account/useSignInGate';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useSignInMail } from '@/hooks/useSignIn';
-import type { SignInReason } from '@/hooks/useSignInGate';
 
 import { SignInFrame } from './SignInFrame';
 import { SignInIntro } from './SignInIntro';

@@ -11,7 +11,7 @@ import { FailureNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Stack';
 import { space, textStyles } from '@/design/tokens';
 import { isRefusal } from '@/domain/failures';
-import { useSecondsUntilResend, useSignInMail, useSignInProof } from '@/hooks/useSignIn';
+import { useSecondsUntilResend, useSignInMail, useSignInProof } from '@/hooks/account/useSignIn';
 import { showToast } from '@/platform/toast';
 import type { SentMail } from '@/stores/signInProgress';
 

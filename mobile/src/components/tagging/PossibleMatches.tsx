@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import type { TagDraft } from '@/domain/forms/tagForm';
 import type { Place } from '@/domain/place';
-import type { TagDraft } from '@/domain/tagForm';
 import { distanceText } from '@/i18n/placeWords';
 
 import { SameDogSheet } from './SameDogSheet';

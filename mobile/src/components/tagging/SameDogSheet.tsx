@@ -7,12 +7,12 @@ import { NoteField } from '@/components/form/DogFields';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { noteOnlySchema } from '@/domain/entryForms';
+import { noteOnlySchema } from '@/domain/forms/entryForms';
+import type { TagDraft } from '@/domain/forms/tagForm';
 import type { Place } from '@/domain/place';
-import type { TagDraft } from '@/domain/tagForm';
+import { useEntryActions } from '@/hooks/activity/useEntryActions';
+import { sendSighting } from '@/hooks/missing/useSightingReceipt';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useEntryActions } from '@/hooks/useEntryActions';
-import { sendSighting } from '@/hooks/useSightingReceipt';
 
 interface SameDogSheetProps {
   dog: Dog;

@@ -11,9 +11,9 @@ import { UnsavedDraft } from '@/components/form/UnsavedDraft';
 import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice, Notice } from '@/components/ui/Notice';
+import { tagAsItStands, tagCorrectionSchema } from '@/domain/forms/tagCorrectionForm';
 import { canCorrectName } from '@/domain/naming';
-import { tagAsItStands, tagCorrectionSchema } from '@/domain/tagCorrectionForm';
-import { useDogCorrection } from '@/hooks/useDogCorrection';
+import { useDogCorrection } from '@/hooks/dogs/useDogCorrection';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useGoBack } from '@/hooks/useGoBack';
 

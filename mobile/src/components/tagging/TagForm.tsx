@@ -22,9 +22,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { space } from '@/design/tokens';
-import { BLANK_TAG } from '@/domain/tagForm';
-import { usePossibleMatches } from '@/hooks/usePossibleMatches';
-import { useTagForm, type Tagged } from '@/hooks/useTagging';
+import { BLANK_TAG } from '@/domain/forms/tagForm';
+import { usePossibleMatches } from '@/hooks/dogs/usePossibleMatches';
+import { useTagForm, type Tagged } from '@/hooks/dogs/useTagging';
 import { refusalText } from '@/i18n/errorText';
 
 import { PossibleMatches } from './PossibleMatches';

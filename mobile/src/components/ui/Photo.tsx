@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { themedStyles } from '@/design/theme';
-import { usePhotoSource } from '@/hooks/usePhotoSource';
+import { usePhotoSource } from '@/hooks/photos/usePhotoSource';
 import { useIsOnline } from '@/stores/connection';
 
 import { Icon } from './Icon';

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { roundToNearestHours } from 'date-fns/roundToNearestHours';
 import { z } from 'zod';
 
-import { formProblem } from '@/domain/formFields';
+import { formProblem } from '@/domain/forms/formFields';
 
 import { clockTimeOf, REPEATS } from './calendar';
 import { REMINDER_TYPES, type ReminderDetails } from './reminder';

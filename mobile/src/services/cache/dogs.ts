@@ -9,7 +9,7 @@ import type {
 
 import { isRefusal } from '@/domain/failures';
 import { placeNewDog, type FeedScope } from '@/domain/feed';
-import { isOnTheMap } from '@/domain/mapMarkers';
+import { isOnTheMap } from '@/domain/map/mapMarkers';
 import { isPaged, itemsOf, type Pages } from '@/domain/pages';
 import { forgetDownloadedPhotos } from '@/platform/photos/downloads';
 import { fetchProfile } from '@/services/dogs';

@@ -2,7 +2,7 @@ import type { Bbox } from '@kapitaso/contract/geo';
 import { MOST_MAP_MARKERS } from '@kapitaso/contract/limits';
 import type { MapMarkers } from '@kapitaso/contract/map';
 
-import type { SavedMap } from '@/domain/mapMarkers';
+import type { SavedMap } from '@/domain/map/mapMarkers';
 import { fetchMarkers } from '@/services/map';
 
 import { amendReplies } from './amend';

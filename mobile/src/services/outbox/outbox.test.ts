@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Refusal, Unreachable } from '@/domain/failures';
 import { devicePhotoName } from '@/domain/photos';
-import { announceVerdict } from '@/hooks/verdictNews';
+import { announceVerdict } from '@/hooks/outbox/verdictNews';
 import { setOnline } from '@/stores/connection';
 import { addToOutbox, useOutboxStore } from '@/stores/outbox';
 import { keepSession } from '@/stores/session';

@@ -13,8 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { useToastsAbove } from '@/components/ui/toastFloor';
 import { usePalette } from '@/design/theme';
 import { space } from '@/design/tokens';
+import { useShareDog } from '@/hooks/dogs/useShareDog';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useShareDog } from '@/hooks/useShareDog';
 
 import { Confetti } from './Confetti';
 import { SearchFigures, type FoundPet } from './SearchFigures';

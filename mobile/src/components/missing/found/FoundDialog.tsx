@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { EntrySheetHost } from '@/components/activity/EntrySheet';
 import { Dialog } from '@/components/ui/Dialog';
-import { useMarkFound } from '@/hooks/useMissingPet';
+import { useMarkFound } from '@/hooks/missing/useMissingPet';
 
 export function FoundDialog({ dog, onClose }: EntrySheetHost): ReactElement {
   const { t } = useTranslation();

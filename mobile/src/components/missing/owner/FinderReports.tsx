@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/design/theme';
 import { corner, space } from '@/design/tokens';
-import { useFinderReports } from '@/hooks/useMissingPet';
+import { useFinderReports } from '@/hooks/missing/useMissingPet';
 import { useTimeWords } from '@/hooks/useTimeWords';
 
 import { FinderCard } from './FinderCard';

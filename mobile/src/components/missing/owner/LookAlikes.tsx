@@ -10,7 +10,7 @@ import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
-import { useLookAlikes } from '@/hooks/useMissingPet';
+import { useLookAlikes } from '@/hooks/missing/useMissingPet';
 import { useTimeWords } from '@/hooks/useTimeWords';
 import { errorText } from '@/i18n/errorText';
 import { distanceText } from '@/i18n/placeWords';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { EntrySheetHost } from '@/components/activity/EntrySheet';
 import { Dialog } from '@/components/ui/Dialog';
-import { useDismissal } from '@/hooks/useMissingPet';
+import { useDismissal } from '@/hooks/missing/useMissingPet';
 
 export function NotMyDogDialog({
   dog,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/ui/Section';
 import { isCurrentReport } from '@/domain/missingReports';
-import { useOwnReports } from '@/hooks/useOwnReports';
+import { useOwnReports } from '@/hooks/missing/useOwnReports';
 import { useServerNow } from '@/hooks/useTimeWords';
 import { useOwnPets } from '@/stores/private/pets';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import type { MaybePending } from '@/domain/outbox/pending';
-import { useMarkFound, useWithdrawal } from '@/hooks/useMissingPet';
+import { useMarkFound, useWithdrawal } from '@/hooks/missing/useMissingPet';
 
 interface ReportFateDialogProps {
   report: MaybePending<Dog>;

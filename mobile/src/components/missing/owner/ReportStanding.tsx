@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/design/theme';
 import { corner, space } from '@/design/tokens';
 import type { PrivatePet } from '@/domain/pets';
-import { useOpenReport } from '@/hooks/useOwnReports';
+import { useOpenReport } from '@/hooks/missing/useOwnReports';
 import { useTimeWords } from '@/hooks/useTimeWords';
 import { reportNews } from '@/i18n/reportWords';
 

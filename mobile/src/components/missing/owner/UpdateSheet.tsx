@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EntrySheet, type EntrySheetHost } from '@/components/activity/EntrySheet';
 import { NoteField } from '@/components/form/DogFields';
-import { ownerUpdateSchema } from '@/domain/missingForms';
+import { ownerUpdateSchema } from '@/domain/forms/missingForms';
 
 export function UpdateSheet(host: EntrySheetHost): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/Dialog';
 import type { MaybePending } from '@/domain/outbox/pending';
-import { useWithdrawal } from '@/hooks/useMissingPet';
+import { useWithdrawal } from '@/hooks/missing/useMissingPet';
 
 interface WithdrawDialogProps {
   dog: MaybePending<Dog>;

@@ -2,7 +2,7 @@ import type { Dog } from '@kapitaso/contract/dogs';
 import { useState, type ReactElement } from 'react';
 
 import type { PrivatePet } from '@/domain/pets';
-import { useOpenReport } from '@/hooks/useOwnReports';
+import { useOpenReport } from '@/hooks/missing/useOwnReports';
 
 import { ReportFateDialog } from './ReportFateDialog';
 

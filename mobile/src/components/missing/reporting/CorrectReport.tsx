@@ -3,9 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnsavedDraft } from '@/components/form/UnsavedDraft';
+import {
+  draftFromProfile,
+  missingFormSchema,
+  type MissingDetails,
+} from '@/domain/forms/missingForms';
 import { pinOf } from '@/domain/place';
-import { draftFromProfile, missingFormSchema, type MissingDetails } from '@/domain/missingForms';
-import { useDogCorrection } from '@/hooks/useDogCorrection';
+import { useDogCorrection } from '@/hooks/dogs/useDogCorrection';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useGoBack } from '@/hooks/useGoBack';
 

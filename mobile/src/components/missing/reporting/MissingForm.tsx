@@ -14,7 +14,7 @@ import { SeenAtField } from '@/components/missing/SeenAtField';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { FailureNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import type { MissingDetails, MissingDraft } from '@/domain/missingForms';
+import type { MissingDetails, MissingDraft } from '@/domain/forms/missingForms';
 import type { DraftForm } from '@/hooks/useDraftForm';
 
 interface MissingFormProps extends TopBarProps {

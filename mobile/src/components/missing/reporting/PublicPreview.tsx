@@ -17,7 +17,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { corner } from '@/design/tokens';
-import type { MissingDetails } from '@/domain/missingForms';
+import type { MissingDetails } from '@/domain/forms/missingForms';
 import { areaOfTrail } from '@/domain/trail';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { placeName } from '@/i18n/placeWords';

@@ -6,14 +6,14 @@ import { UnsavedDraft } from '@/components/form/UnsavedDraft';
 import { Screen } from '@/components/frame/Screen';
 import { OwnReportRow } from '@/components/missing/owner/OwnReportRow';
 import { Notice } from '@/components/ui/Notice';
-import { draftFromPet, missingFormSchema, type MissingDetails } from '@/domain/missingForms';
+import { draftFromPet, missingFormSchema, type MissingDetails } from '@/domain/forms/missingForms';
 import { missingDraftKey } from '@/domain/missingReports';
 import type { PrivatePet } from '@/domain/pets';
 import { withPlace } from '@/domain/place';
-import { publishMissingReport } from '@/hooks/publishing';
+import { useSignInGate } from '@/hooks/account/useSignInGate';
+import { publishMissingReport } from '@/hooks/missing/publishing';
+import { useOpenReport, useRefusedReport } from '@/hooks/missing/useOwnReports';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useOpenReport, useRefusedReport } from '@/hooks/useOwnReports';
-import { useSignInGate } from '@/hooks/useSignInGate';
 import { refusalText } from '@/i18n/errorText';
 
 import { MissingForm } from './MissingForm';

@@ -11,9 +11,9 @@ import { PlaceField } from '@/components/form/PlaceField';
 import { SeenAtField } from '@/components/missing/SeenAtField';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { BLANK_SIGHTING, iSawThemSchema } from '@/domain/missingForms';
+import { BLANK_SIGHTING, iSawThemSchema } from '@/domain/forms/missingForms';
+import { sendSighting } from '@/hooks/missing/useSightingReceipt';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { sendSighting } from '@/hooks/useSightingReceipt';
 import { prefer } from '@/stores/preferences';
 
 import { WithMeField } from './WithMeField';

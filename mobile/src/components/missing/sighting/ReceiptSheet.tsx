@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { objectionIn } from '@/domain/outbox/verdict';
-import { closeReceipt, type SightingReceipt } from '@/hooks/useSightingReceipt';
+import { closeReceipt, type SightingReceipt } from '@/hooks/missing/useSightingReceipt';
 import { refusalText } from '@/i18n/errorText';
 
 const BADGES = {

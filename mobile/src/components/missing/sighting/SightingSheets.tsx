@@ -2,8 +2,8 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { SeenHereSheet } from '@/components/activity/SeenHereSheet';
-import { useKnownDog } from '@/hooks/useKnownDog';
-import { useSightingReceipt } from '@/hooks/useSightingReceipt';
+import { useKnownDog } from '@/hooks/dogs/useKnownDog';
+import { useSightingReceipt } from '@/hooks/missing/useSightingReceipt';
 
 import { ISawThemSheet } from './ISawThemSheet';
 import { ReceiptSheet } from './ReceiptSheet';

@@ -13,7 +13,7 @@ import { themedStyles } from '@/design/theme';
 import { space } from '@/design/tokens';
 import type { MaybePending } from '@/domain/outbox/pending';
 import { abridged, areaOfTrail, stopsOf, type TrailStop } from '@/domain/trail';
-import { useTimeline } from '@/hooks/useTimeline';
+import { useTimeline } from '@/hooks/activity/useTimeline';
 
 import { StopRow } from './StopRow';
 import { WholeTrailSheet } from './WholeTrailSheet';
