@@ -75,8 +75,11 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  // jest.mock factories are hoisted above imports, so they can only require.
-  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Metro's config is CommonJS, and jest.mock factories are hoisted above imports.
+  {
+    files: [...TESTS, 'mobile/metro.config.js'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 
   restrict(['contract/**'], serverCode, appCode),
   restrict(['server/**'], appCode),
