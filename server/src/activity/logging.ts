@@ -15,6 +15,7 @@ import { pinIn, placePin } from '../places/barangays';
 import { announceDog, announceEntry } from '../realtime/announce';
 import { Refusal } from '../refusal';
 import { requireSubstance } from './editing';
+import type { CareWriter } from './plainCare';
 import { insertEntry, selectEntry, type EntryRecord } from './queries';
 import { toActivity } from './reading';
 
@@ -60,11 +61,12 @@ function requireOpenTo(dog: DogState, caller: Caller, { type, withMe }: NewActiv
 }
 
 /**
- * Most entries are care for a living stray, with no photo. No rule can refuse those, so they take
- * one statement and no transaction. Undefined where the entry or the dog is of another sort.
+ * Most entries are care for a living stray, with no photo. No rule can refuse those, so they share
+ * a statement, with no transaction. Undefined where the entry or the dog is of another sort.
  */
 async function logPlainCare(
   ctx: Context,
+  writeCare: CareWriter,
   caller: Caller,
   dogId: string,
   input: NewActivity,
@@ -74,7 +76,7 @@ async function logPlainCare(
 
   const dog = { id: dogId, ...LIVING_STRAY };
   const record = await toRecord(ctx, caller, dog, input);
-  const entry = await insertEntry(ctx.db, dog, record, ctx.clock.now());
+  const entry = await writeCare({ dog, entry: record });
   if (!entry) return undefined;
   announceEntry(ctx, entry, entry.dogWas);
   return toActivity(entry, caller.displayName, dog, caller);
@@ -112,12 +114,14 @@ function logWithChecks(
 
 export async function logActivity(
   ctx: Context,
+  writeCare: CareWriter,
   caller: Caller,
   dogId: string,
   input: NewActivity,
 ): Promise<Activity> {
   return (
-    (await logPlainCare(ctx, caller, dogId, input)) ?? logWithChecks(ctx, caller, dogId, input)
+    (await logPlainCare(ctx, writeCare, caller, dogId, input)) ??
+    logWithChecks(ctx, caller, dogId, input)
   );
 }
 

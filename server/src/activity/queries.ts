@@ -60,38 +60,78 @@ const ENTRY_COLUMNS = sql`
   id, seq, dog_id as "dogId", type, created_by as "createdBy", at, note, photo_keys as "photoKeys",
   conditions, lat, lng, barangay_code as "barangayCode", with_me as "withMe", edited, deleted`;
 
+export interface EntryWrite {
+  dog: Pick<DogState, 'id' | 'status'>;
+  entry: EntryRecord;
+}
+
+export type InsertedEntry = EntryRow & { dogWas: DogPlace };
+
 /**
- * The whole write in one statement; triggers bring the dog's summary and the map up to date.
- * Undefined, and nothing written, if the id is taken or the dog does not have this status.
+ * The whole of each write in one statement; triggers bring the dogs' summaries and the map up to
+ * date. A result is undefined, with nothing written for it, if its id is taken, or its dog does not
+ * have that status or is locked by another transaction.
  */
-export function insertEntry(
+export async function insertEntries(
   db: Db,
-  dog: Pick<DogState, 'id' | 'status'>,
-  entry: EntryRecord,
+  writes: EntryWrite[],
   now: Date,
-): Promise<(EntryRow & { dogWas: DogPlace }) | undefined> {
-  const { pin } = entry;
-  return db.first(sql`
-    with dog as (
-      select ${PLACE_COLUMNS} from dogs
-      where id = ${dog.id} and status = ${dog.status} for no key update
+): Promise<(InsertedEntry | undefined)[]> {
+  const given = writes.map(({ dog, entry: { pin, ...entry } }) => ({
+    ...pin,
+    ...entry,
+    dogId: dog.id,
+    dogStatus: dog.status,
+  }));
+  const rows = await db.all<InsertedEntry>(sql`
+    with given as (
+      select g.*, to_json(dog) as "dogWas"
+      from json_to_recordset(${JSON.stringify(given)}) as g (
+        id uuid, "dogId" uuid, "dogStatus" text, type text, "createdBy" uuid, at timestamptz,
+        note text, "photoKeys" text[], conditions text[], lat float8, lng float8,
+        "barangayCode" text, "withMe" boolean, "isCheckIn" boolean
+      ), lateral (
+        select ${PLACE_COLUMNS} from dogs
+        where id = g."dogId" and status = g."dogStatus" for no key update skip locked
+      ) dog
     ), entry as (
       insert into activities (
         id, dog_id, type, created_by, at, note, photo_keys, conditions, lat, lng, barangay_code, with_me
       )
-      select ${entry.id}, dog.id, ${entry.type}, ${entry.createdBy}, ${entry.at},
-        ${entry.note ?? null}, ${entry.photoKeys ?? []}, ${entry.conditions ?? []},
-        ${pin?.lat ?? null}, ${pin?.lng ?? null}, ${pin?.barangayCode ?? null},
-        ${entry.withMe ?? false}
-      from dog
+      select id, "dogId", type, "createdBy", at, note, coalesce("photoKeys", '{}'),
+        coalesce(conditions, '{}'), lat, lng, "barangayCode", coalesce("withMe", false)
+      from given
       on conflict (id) do nothing
       returning ${ENTRY_COLUMNS}
+    ), written as (
+      select distinct on (id) entry.*, "dogWas", "isCheckIn" from entry join given using (id, "dogId")
     ), check_in as (
       insert into check_ins (activity_id, arrived_at)
-      select id, ${now} from entry
-      where ${entry.isCheckIn ?? false} and exists (select from follows where dog_id = "dogId")
+      select id, ${now}
+      from written, lateral (select from follows where dog_id = "dogId" limit 1) followed
+      where "isCheckIn" order by seq
     )
-    select entry.*, to_json(dog) as "dogWas" from entry, dog`);
+    select * from written`);
+
+  // Of several writes with one id, the row goes to the first that could have made it.
+  const unclaimed = new Map(rows.map((row) => [`${row.id} ${row.dogId} ${row.createdBy}`, row]));
+  return given.map(({ id, dogId, createdBy }) => {
+    const key = `${id} ${dogId} ${createdBy}`;
+    const row = unclaimed.get(key);
+    unclaimed.delete(key);
+    return row;
+  });
+}
+
+/** For a transaction that holds the dog's lock. */
+export async function insertEntry(
+  tx: Db,
+  dog: EntryWrite['dog'],
+  entry: EntryRecord,
+  now: Date,
+): Promise<InsertedEntry | undefined> {
+  const [inserted] = await insertEntries(tx, [{ dog, entry }], now);
+  return inserted;
 }
 
 /** Finds deleted entries too. */

@@ -12,9 +12,12 @@ import { callerOf } from '../http/access';
 import { NO_CONTENT, type Api } from '../http/api';
 import { deleteOwnEntry, editNote } from './editing';
 import { logActivity } from './logging';
+import { createCareWriter } from './plainCare';
 import { listActivity, listPhotos } from './reading';
 
 export function activityRoutes(app: Api, ctx: Context): void {
+  const writeCare = createCareWriter(ctx);
+
   app.get('/dogs/:id/activities', {
     config: { access: 'public' },
     schema: {
@@ -34,7 +37,8 @@ export function activityRoutes(app: Api, ctx: Context): void {
       body: newActivitySchema,
       response: { 201: activitySchema },
     },
-    handler: (request) => logActivity(ctx, callerOf(request), request.params.id, request.body),
+    handler: (request) =>
+      logActivity(ctx, writeCare, callerOf(request), request.params.id, request.body),
   });
 
   app.patch('/activities/:id', {
