@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { hash } from 'node:crypto';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { join, relative, resolve, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
@@ -14,7 +15,9 @@ const output = resolve(process.argv[2] ?? join(mobile, 'dist'));
 
 function exportApp(): void {
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', output], {
+  // Left to itself, Metro uses only one of two cores.
+  const options = ['--output-dir', output, '--max-workers', String(availableParallelism())];
+  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', ...options], {
     cwd: mobile,
     stdio: 'inherit',
     env: { ...process.env, WEB_BASE_PATH: '/app', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
