@@ -55,7 +55,7 @@ export async function buildMarkers(folder: string): Promise<void> {
       ]);
     }
     await picture
-      .png({ palette: true, quality: 70, dither: 0 })
+      .png({ palette: true, colours: 16, dither: 0, compressionLevel: 9, effort: 10 })
       .toFile(join(folder, `${name}@3x.png`));
   }
   const rows = [...names].sort().map((name) => `  ${name}: require('./${name}.png'),\n`);
