@@ -28,6 +28,8 @@ export async function startExpo({
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
       EXPO_OFFLINE: '1',
+      // One bundle, so that warming it leaves no screen to be built while somebody waits.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_API_URL: phoneApiUrl,
